@@ -1,0 +1,50 @@
+import { z } from 'zod';
+
+import { idSchema, instantSchema, localDateSchema } from './common';
+import { planDaySchema, planProfileSchema, targetShadeSchema } from './plan';
+import { skinScoreSchema, tanLevelSchema } from './skin';
+
+const skinScoresSchema = z.object({
+  redness: skinScoreSchema,
+  evenness: skinScoreSchema,
+  tanLevel: tanLevelSchema,
+});
+
+export const checkInSchema = skinScoresSchema.extend({
+  id: idSchema,
+  planId: idSchema,
+  date: localDateSchema,
+  /** Null once the user has deleted the photo alone. */
+  photoId: idSchema.nullable(),
+  createdAt: instantSchema,
+});
+
+/**
+ * The state of the skin on a date, which adjusts plans and session limits. It is separate from the
+ * check-in because "I'm burned" has no check-in and adjustments outlive a deleted one.
+ */
+export const skinReportSchema = z.object({
+  id: idSchema,
+  planId: idSchema.nullable(),
+  date: localDateSchema,
+  redness: skinScoreSchema,
+  evenness: skinScoreSchema.nullable(),
+  tanLevel: tanLevelSchema.nullable(),
+  createdAt: instantSchema,
+});
+
+export const checkInContextSchema = z.object({
+  date: localDateSchema,
+  profile: planProfileSchema,
+  targetShade: targetShadeSchema,
+  planDays: z.array(planDaySchema).min(1).max(7),
+  previousCheckIns: z.array(skinScoresSchema.extend({ date: localDateSchema })).max(50),
+  reportedRedness: skinScoreSchema.optional(),
+});
+
+export const checkInResultSchema = skinScoresSchema.extend({ planDays: z.array(planDaySchema) });
+
+export type CheckIn = z.infer<typeof checkInSchema>;
+export type SkinReport = z.infer<typeof skinReportSchema>;
+export type CheckInContext = z.infer<typeof checkInContextSchema>;
+export type CheckInResult = z.infer<typeof checkInResultSchema>;
