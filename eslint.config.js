@@ -1,6 +1,6 @@
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expoConfig from 'eslint-config-expo/flat.js';
-import typescriptEslint from 'typescript-eslint';
+import { configs as typescriptConfigs } from 'typescript-eslint';
 
 /** Layers from top to bottom. A layer imports only from the layers below it. */
 const APP_LAYERS = [
@@ -42,7 +42,7 @@ export default defineConfig([
   expoConfig,
   {
     files: ['**/*.{ts,tsx,mts}'],
-    extends: [typescriptEslint.configs.strict],
+    extends: [typescriptConfigs.strict],
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
