@@ -1,0 +1,25 @@
+import type { SkinReport } from '../../schemas/checkIn';
+import { addDaysToDate } from '../time';
+
+/** The lowest redness that counts as a burn. "I'm burned" reports this value. */
+export const BURN_REDNESS = 2;
+
+export type RednessReport = Pick<SkinReport, 'date' | 'redness'>;
+
+/** Each reported date's highest redness, 0 included. */
+export function getRednessByDate(skinReports: readonly RednessReport[]): Map<string, number> {
+  const rednessByDate = new Map<string, number>();
+  for (const { date, redness } of skinReports) {
+    rednessByDate.set(date, Math.max(redness, rednessByDate.get(date) ?? 0));
+  }
+  return rednessByDate;
+}
+
+/** True on the date of a burn and on the day after it, whichever plan the report belongs to. */
+export function isBurnRestDate(skinReports: readonly RednessReport[], date: string): boolean {
+  const previousDate = addDaysToDate(date, -1);
+  return skinReports.some(
+    (report) =>
+      report.redness >= BURN_REDNESS && (report.date === date || report.date === previousDate),
+  );
+}
