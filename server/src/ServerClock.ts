@@ -1,0 +1,4 @@
+export interface ServerClock {
+  /** Milliseconds since the Unix epoch. */
+  getTime: () => number;
+}

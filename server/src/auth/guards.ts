@@ -1,0 +1,53 @@
+import type { FastifyRequest } from 'fastify';
+import fastifyPlugin from 'fastify-plugin';
+
+import { getEntitlement } from '../billing/entitlements';
+import { ApiError } from '../http/ApiError';
+import { authenticateToken } from './tokens';
+
+type Guard = (request: FastifyRequest) => Promise<void>;
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    /** An `onRequest` hook: sets `request.userId`, or answers 401. */
+    requireUser: Guard;
+    /** An `onRequest` hook: as `requireUser`, and answers 402 without an active entitlement. */
+    requireEntitlement: Guard;
+  }
+  interface FastifyRequest {
+    /** Set by `requireUser` and `requireEntitlement`. */
+    userId: string;
+  }
+}
+
+export function createUnauthorizedError(): ApiError {
+  return new ApiError(401, 'unauthorized', 'The Authorization header holds no valid bearer token');
+}
+
+export function getBearerToken(request: FastifyRequest): string {
+  const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  if (!token) throw createUnauthorizedError();
+  return token;
+}
+
+export const authGuards = fastifyPlugin(async (server) => {
+  const { database, clock } = server;
+
+  async function requireUser(request: FastifyRequest) {
+    const userId = await authenticateToken(database, getBearerToken(request), clock.getTime());
+    if (!userId) throw createUnauthorizedError();
+    request.userId = userId;
+  }
+
+  async function requireEntitlement(request: FastifyRequest) {
+    await requireUser(request);
+    const entitlement = await getEntitlement(database, request.userId, clock.getTime());
+    if (!entitlement?.active) {
+      throw new ApiError(402, 'entitlement_required', 'This route needs an active subscription');
+    }
+  }
+
+  server.decorateRequest('userId', '');
+  server.decorate('requireUser', requireUser);
+  server.decorate('requireEntitlement', requireEntitlement);
+});

@@ -1,0 +1,57 @@
+import { index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+
+/** Every table that holds a user's data references `users.id` with `onDelete: 'cascade'`. */
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  /** The identity that created the account: `email:<address>` or `apple:<subject>`. */
+  authId: text().notNull().unique('users_auth_id_unique'),
+  /** A verified address in lower case. Null when Apple shared none. */
+  email: text().unique(),
+  createdAt: timestamp({ withTimezone: true }).notNull(),
+});
+
+const defineUserIdColumn = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+
+export const tokens = pgTable(
+  'tokens',
+  {
+    tokenHash: text().primaryKey(),
+    userId: defineUserIdColumn(),
+    expiresAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [index('tokens_user_id_index').on(table.userId)],
+);
+
+/** An address has at most one code: a new request replaces the previous one. */
+export const signInCodes = pgTable('sign_in_codes', {
+  emailHash: text().primaryKey(),
+  codeHash: text().notNull(),
+  attemptCount: integer().notNull(),
+  expiresAt: timestamp({ withTimezone: true }).notNull(),
+});
+
+export const rateLimitWindows = pgTable('rate_limit_windows', {
+  keyHash: text().primaryKey(),
+  requestCount: integer().notNull(),
+  expiresAt: timestamp({ withTimezone: true }).notNull(),
+});
+
+export const appleIdentities = pgTable(
+  'apple_identities',
+  {
+    subject: text().primaryKey(),
+    userId: defineUserIdColumn(),
+    /** Kept only to revoke the authorization when the account is deleted. */
+    refreshToken: text().notNull(),
+  },
+  (table) => [index('apple_identities_user_id_index').on(table.userId)],
+);
+
+/** Nonces of accepted identity tokens, kept until those tokens expire. */
+export const usedAppleNonces = pgTable('used_apple_nonces', {
+  nonceHash: text().primaryKey(),
+  expiresAt: timestamp({ withTimezone: true }).notNull(),
+});

@@ -1,0 +1,7 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+
+import type { ReceiptVerifier } from './ReceiptVerifier';
+
+export const billingRoutes: FastifyPluginAsyncZod<{
+  receiptVerifier: ReceiptVerifier;
+}> = async () => {};
