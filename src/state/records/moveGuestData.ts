@@ -1,0 +1,24 @@
+import { mergeRecords } from '../../engine/records/mergeRecords';
+import type { UserData } from './createUserData';
+import { createEntry } from './recordPage';
+
+/**
+ * Moves the visitor's records into an account. They enter with revision and ordinal 0, so the
+ * account's own settings and skin profile win, also when this phone has not downloaded them yet.
+ */
+export async function moveGuestData(guestData: UserData, accountData: UserData): Promise<void> {
+  const latestProfile = guestData.getValues('skinProfile').at(-1);
+
+  for (const { record, value } of guestData.getUnsyncedEntries()) {
+    if (value === null || (record.type === 'skinProfile' && value !== latestProfile)) continue;
+    const guestRecord = { ...record, ordinal: 0, revisions: undefined };
+    const accountRecord = accountData.getTable(record.type).getEntry(record.id)?.record;
+    const mergedRecord = accountRecord ? mergeRecords(accountRecord, guestRecord) : guestRecord;
+    const entry = mergedRecord === accountRecord ? null : createEntry(mergedRecord, true);
+    if (entry) accountData.setEntry(entry);
+  }
+
+  await accountData.commitChanges();
+  guestData.clearData();
+  await guestData.commitChanges();
+}
