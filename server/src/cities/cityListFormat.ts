@@ -1,0 +1,28 @@
+/** The format of the bundled city list, which server/scripts/generateCityList.ts writes. */
+
+/** Relative to the server package. Brotli-compressed JSON: an array of `RegionRecord`. */
+export const CITY_LIST_PATH = 'data/cityList.generated.json.br';
+
+/** A district is part of a city; a destination is an island, coast or beach. */
+export type PlaceKind = 'city' | 'district' | 'destination';
+
+export type PlaceRecord = [
+  name: string,
+  lat: number,
+  lon: number,
+  elevationM: number,
+  population: number,
+  kind: PlaceKind,
+  /** Whether a more populous place in the same country has the same name. */
+  hasNamesake: boolean,
+  /** Alternate names as search keys. */
+  aliasKeys: string[],
+];
+
+export interface RegionRecord {
+  countryCode: string;
+  regionCode: string;
+  /** Empty for places outside any first-level division. */
+  regionName: string;
+  places: PlaceRecord[];
+}

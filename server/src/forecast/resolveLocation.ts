@@ -1,0 +1,48 @@
+import { find as findTimeZones, setCache } from 'geo-tz/all';
+import { LRUCache } from 'lru-cache';
+
+import type { City, Coordinates } from '../../../src/schemas/common';
+import { findNearbyPlaces } from '../cities/nearestPlace';
+import { toCity } from '../cities/places';
+
+export interface ForecastLocation extends Coordinates {
+  timeZone: string;
+  nearestCity: City;
+  /** Null where no town is near enough to tell. */
+  elevationM: number | null;
+}
+
+const MAX_LABEL_DISTANCE_KM = 75;
+const MAX_ELEVATION_DISTANCE_KM = 500;
+/** The prefix of the nautical zones, which begin outside territorial waters. */
+const OCEAN_ZONE_PREFIX = 'Etc/';
+
+// By default geo-tz keeps every boundary polygon that it has read.
+setCache({ store: new LRUCache<string, object>({ max: 200 }) });
+
+function findTimeZone({ lat, lon }: Coordinates): string {
+  // All zones meet at the North Pole. Where two are in use, the first is the official one.
+  return lat === 90 ? 'Etc/GMT' : (findTimeZones(lat, lon)[0] ?? 'Etc/GMT');
+}
+
+/** Stands in for a city far from any. Half a degree keeps the UV and hides the position. */
+function createRemoteArea(coordinates: Coordinates, isAtSea: boolean): City {
+  const lat = Math.round(coordinates.lat * 2) / 2;
+  const lon = Math.round(coordinates.lon * 2) / 2;
+  const latText = `${Math.abs(lat)}°${lat < 0 ? 'S' : 'N'}`;
+  const lonText = `${Math.abs(lon)}°${lon < 0 ? 'W' : 'E'}`;
+  return { label: `${isAtSea ? 'Open sea' : 'Remote area'}, ${latText} ${lonText}`, lat, lon };
+}
+
+export function resolveLocation({ lat, lon }: Coordinates): ForecastLocation {
+  const timeZone = findTimeZone({ lat, lon });
+  const isAtSea = timeZone.startsWith(OCEAN_ZONE_PREFIX);
+  const maxDistanceKm = isAtSea ? MAX_LABEL_DISTANCE_KM : MAX_ELEVATION_DISTANCE_KM;
+  const places = findNearbyPlaces({ lat, lon }, maxDistanceKm);
+  const nearestCity =
+    places && places.nearest.distanceKm <= MAX_LABEL_DISTANCE_KM
+      ? toCity(places.bestKnown.place)
+      : createRemoteArea({ lat, lon }, isAtSea);
+  const elevationM = isAtSea ? 0 : (places?.nearest.place.elevationM ?? null);
+  return { lat, lon, timeZone, nearestCity, elevationM };
+}
