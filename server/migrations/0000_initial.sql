@@ -51,10 +51,29 @@ CREATE TABLE "purchases" (
 	"checked_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "forecast_runs" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "forecast_runs_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"run_time" timestamp with time zone NOT NULL,
+	"is_synthetic" boolean NOT NULL,
+	"step_hours" integer[] NOT NULL,
+	"column_count" integer NOT NULL,
+	"row_count" integer NOT NULL,
+	"west_lon" double precision NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "forecast_tiles" (
+	"run_id" integer NOT NULL,
+	"tile_row" integer NOT NULL,
+	"tile_column" integer NOT NULL,
+	"samples" "bytea" NOT NULL,
+	CONSTRAINT "forecast_tiles_run_id_tile_row_tile_column_pk" PRIMARY KEY("run_id","tile_row","tile_column")
+);
+--> statement-breakpoint
 ALTER TABLE "apple_identities" ADD CONSTRAINT "apple_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forecast_tiles" ADD CONSTRAINT "forecast_tiles_run_id_forecast_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."forecast_runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "apple_identities_user_id_index" ON "apple_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "tokens_user_id_index" ON "tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "purchases_user_id_index" ON "purchases" USING btree ("user_id");--> statement-breakpoint
