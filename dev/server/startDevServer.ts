@@ -1,4 +1,6 @@
+import fastifyCors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
+import fastifyPlugin from 'fastify-plugin';
 
 import { buildServer, type ServerDependencies } from '../../server/src/buildServer';
 import {
@@ -9,7 +11,10 @@ import {
 import { createSmtpMailer } from '../../server/src/mail/createSmtpMailer';
 import type { DevClock } from './devClock';
 import { createDatabaseIfMissing } from './devDatabase';
+import { createDevRoutes } from './devRoutes';
 import { startDevSmtpServer, type DevSmtpServer } from './devSmtpServer';
+import { fakeAppleAuthenticator } from './fakeAppleAuthenticator';
+import { createFakeReceiptVerifier } from './fakeReceiptVerifier';
 
 export type DependencyOverrides = Partial<Omit<ServerDependencies, 'database' | 'clock'>>;
 
@@ -30,6 +35,15 @@ export interface DevServer {
   close: () => Promise<void>;
 }
 
+/** The browser preview is served from another origin. */
+const browserPreviewCors = fastifyPlugin(async (server) => {
+  await server.register(fastifyCors, {
+    methods: ['GET', 'HEAD', 'POST', 'PUT', 'DELETE'],
+    exposedHeaders: ['retry-after'],
+  });
+});
+
+/** Creates and migrates the database, then starts the API with the dev routes and stand-ins. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
   const { databaseUrl, host, port, clock, overrides } = options;
   await createDatabaseIfMissing(databaseUrl);
@@ -40,8 +54,12 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const server = buildServer({
     database,
     clock,
+    log: { level: 'warn' },
+    authSecret: 'sunpace-development-secret',
     mailer: createSmtpMailer(smtpServer.url, 'Sunpace <no-reply@sunpace.example>'),
-    receiptVerifier: {} as ServerDependencies['receiptVerifier'],
+    appleAuthenticator: fakeAppleAuthenticator,
+    receiptVerifier: createFakeReceiptVerifier(clock),
+    plugins: [browserPreviewCors, createDevRoutes(clock, smtpServer)],
     ...overrides,
   });
   const url = await server.listen({ host, port });

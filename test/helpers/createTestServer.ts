@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { createDevClock } from '../../dev/server/devClock';
 import { dropDatabase } from '../../dev/server/devDatabase';
+import { grantEntitlement, type EntitlementState } from '../../dev/server/grantEntitlement';
 import { startDevServer, type DependencyOverrides } from '../../dev/server/startDevServer';
 import { signInWithEmail } from '../../server/src/auth/users';
-import { entitlements } from '../../server/src/billing/tables';
 import { createTestDatabaseUrl } from './createTestDatabaseUrl';
 
 export const DEFAULT_TEST_TIME = '2027-06-15T10:00:00.000Z';
@@ -16,7 +16,7 @@ interface TestServerOptions extends DependencyOverrides {
 
 interface SignInOptions {
   email?: string;
-  entitlement?: 'none' | 'trial' | 'active' | 'expired';
+  entitlement?: EntitlementState;
 }
 
 export type TestServer = Awaited<ReturnType<typeof createTestServer>>;
@@ -36,7 +36,7 @@ export async function createTestServer(options: TestServerOptions = {}) {
     host: '127.0.0.1',
     port: 0,
     clock,
-    overrides,
+    overrides: { log: { level: 'error' }, ...overrides },
   });
 
   /** Signs in a new user, or the user of `email`. The default entitlement is `active`. */
@@ -44,13 +44,7 @@ export async function createTestServer(options: TestServerOptions = {}) {
     const { database } = devServer;
     const address = email ?? `${randomUUID()}@example.com`;
     const { token, user } = await signInWithEmail(database, address, clock.getTime());
-    if (entitlement !== 'none') {
-      const expiresAt = new Date(clock.getTime() + (entitlement === 'expired' ? -1e8 : 3e10));
-      await database
-        .insert(entitlements)
-        .values({ userId: user.id, productId: 'yearly', isTrial: entitlement === 'trial', expiresAt })
-        .onConflictDoNothing();
-    }
+    await grantEntitlement(database, user.id, entitlement, clock.getTime());
     return { token, user, userId: user.id, headers: { authorization: `Bearer ${token}` } };
   }
 

@@ -50,4 +50,7 @@ export const authGuards = fastifyPlugin(async (server) => {
   server.decorateRequest('userId', '');
   server.decorate('requireUser', requireUser);
   server.decorate('requireEntitlement', requireEntitlement);
+  server.addHook('onSend', async (request, reply) => {
+    if (request.userId) reply.header('cache-control', 'no-store');
+  });
 });

@@ -1,6 +1,6 @@
 import { index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
-/** Every table that holds a user's data references `users.id` with `onDelete: 'cascade'`. */
+/** A table that holds a user's records references `users.id` with `onDelete: 'cascade'`. */
 export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
   /** The identity that created the account: `email:<address>` or `apple:<subject>`. */
@@ -10,16 +10,13 @@ export const users = pgTable('users', {
   createdAt: timestamp({ withTimezone: true }).notNull(),
 });
 
-const defineUserIdColumn = () =>
-  uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' });
-
 export const tokens = pgTable(
   'tokens',
   {
     tokenHash: text().primaryKey(),
-    userId: defineUserIdColumn(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
     expiresAt: timestamp({ withTimezone: true }).notNull(),
   },
   (table) => [index('tokens_user_id_index').on(table.userId)],
@@ -43,15 +40,9 @@ export const appleIdentities = pgTable(
   'apple_identities',
   {
     subject: text().primaryKey(),
-    userId: defineUserIdColumn(),
-    /** Kept only to revoke the authorization when the account is deleted. */
+    /** Null from the deletion of the account until Apple has revoked `refreshToken`. */
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
     refreshToken: text().notNull(),
   },
   (table) => [index('apple_identities_user_id_index').on(table.userId)],
 );
-
-/** Nonces of accepted identity tokens, kept until those tokens expire. */
-export const usedAppleNonces = pgTable('used_apple_nonces', {
-  nonceHash: text().primaryKey(),
-  expiresAt: timestamp({ withTimezone: true }).notNull(),
-});

@@ -13,6 +13,8 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 export type QueryExecutor = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECTION_TIMEOUT_MS = 5000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
+const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 
 // Resolved through the package name, so the path is the same from src/ and from dist/.
 const MIGRATIONS_DIRECTORY = path.join(
@@ -25,13 +27,26 @@ export function connectDatabase(url: string): Database {
     connectionString: url,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
   // A lost connection emits `error`, which ends the process unless it has a listener. The pool
   // discards that connection, and a query that was using it rejects with the same error.
   const ignoreError = () => undefined;
   pool.on('error', ignoreError);
   pool.on('connect', (client) => client.on('error', ignoreError));
-  return drizzle(pool, { casing: 'snake_case' });
+
+  const database = drizzle(pool, DRIZZLE_CONFIG);
+  // drizzle does not release the connection when BEGIN fails, so each restart of PostgreSQL could
+  // shrink the pool for good. Checking the connection out here releases it in every case.
+  database.transaction = async (operation, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle(client, DRIZZLE_CONFIG).transaction(operation, config);
+    } finally {
+      client.release();
+    }
+  };
+  return database;
 }
 
 /** Applies pending migrations. An advisory lock serialises replicas that start together. */

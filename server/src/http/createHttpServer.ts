@@ -1,0 +1,62 @@
+import fastifyCompress from '@fastify/compress';
+import fastifyHelmet from '@fastify/helmet';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+
+import { MINUTE_MS } from '../../../src/engine/time';
+import { handleError, handleNotFound, handleParserError } from './handleError';
+import { createLoggerOptions, type LogOptions } from './logging';
+import { openApiDocument } from './openApi';
+
+export interface HttpOptions {
+  log: LogOptions;
+  /** IP addresses and CIDR ranges whose `X-Forwarded-For` header identifies the client. */
+  trustedProxies?: string[];
+}
+
+/** Many clients send `Content-Type: application/json` with every request, body or not. */
+function acceptEmptyJsonBody(server: FastifyInstance): void {
+  const parseJson = server.getDefaultJsonParser('error', 'error');
+  server.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null) : parseJson(request, body, done)),
+  );
+}
+
+/** `close()` ends only idle connections; one that was busy would stay open until it timed out. */
+function disableKeepAliveOnClose(server: FastifyInstance): void {
+  let isClosing = false;
+  server.addHook('preClose', async () => {
+    isClosing = true;
+  });
+  server.addHook('onSend', async (_request, reply) => {
+    if (isClosing) reply.header('connection', 'close');
+  });
+}
+
+/** A Fastify instance with what all routes share: validation, errors, logs and compression. */
+export function createHttpServer({ log, trustedProxies }: HttpOptions): FastifyInstance {
+  const server = Fastify({
+    logger: createLoggerOptions(log),
+    trustProxy: trustedProxies ?? false,
+    requestTimeout: MINUTE_MS,
+    // Plugins load the vision models and the city index.
+    pluginTimeout: MINUTE_MS,
+    // A request that arrives on an open connection during shutdown is still served.
+    return503OnClosing: false,
+    frameworkErrors: handleError,
+    clientErrorHandler: handleParserError,
+  });
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  server.setErrorHandler(handleError);
+  server.setNotFoundHandler(handleNotFound);
+  acceptEmptyJsonBody(server);
+  disableKeepAliveOnClose(server);
+
+  server.register(fastifyHelmet);
+  server.register(fastifyCompress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  server.register(openApiDocument);
+  return server;
+}
