@@ -24,3 +24,13 @@ export type ProductId = z.infer<typeof productIdSchema>;
 export type Entitlement = z.infer<typeof entitlementSchema>;
 export type Receipt = z.infer<typeof receiptSchema>;
 export type EntitlementResponse = z.infer<typeof entitlementResponseSchema>;
+
+/** The subscription ids to create in App Store Connect and the Play Console. */
+export const STORE_PRODUCT_IDS: Record<ProductId, string> = {
+  weekly: 'app.sunpace.weekly',
+  yearly: 'app.sunpace.yearly',
+};
+
+export function findProductId(storeProductId: string | undefined): ProductId | undefined {
+  return productIdSchema.options.find((id) => STORE_PRODUCT_IDS[id] === storeProductId);
+}

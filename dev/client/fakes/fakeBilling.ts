@@ -7,6 +7,7 @@ import {
   FAKE_TRIAL_DAYS,
   type FakePurchase,
 } from '../../shared/fakeReceipt';
+import { createEmitter } from './emitter';
 
 export const FAKE_BILLING_STATES = [
   'none',
@@ -39,7 +40,7 @@ export function createFakeBilling(
   clock: Pick<Clock, 'getTime'>,
   initialState: FakeBillingState = 'none',
 ): FakeBilling {
-  const listeners = new Set<(receipt: Receipt) => void>();
+  const receipts = createEmitter<Receipt>();
   let state = initialState;
   let purchase: FakePurchase | null = null;
   let order: { productId: ProductId; purchaserId: string | null } | null = null;
@@ -63,8 +64,7 @@ export function createFakeBilling(
       purchase = null;
       order = null;
     } else if (nextState === 'trial' || nextState === 'active' || nextState === 'expired') {
-      const receipt = issueReceipt(nextState);
-      listeners.forEach((listener) => listener(receipt));
+      receipts.emitValue(issueReceipt(nextState));
     }
   }
 
@@ -96,10 +96,7 @@ export function createFakeBilling(
     restorePurchases: getCurrentReceipt,
     getEntitlement: getCurrentReceipt,
     finishPurchase: () => Promise.resolve(),
-    addReceiptListener(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    addReceiptListener: receipts.addListener,
     openSubscriptionManagement: () => Promise.resolve(),
   };
 }

@@ -1,0 +1,21 @@
+import { ApiError } from '../http/ApiError';
+
+export function createInvalidReceiptError(reason: string, cause?: unknown): ApiError {
+  return new ApiError(400, 'invalid_receipt', `The receipt is invalid: ${reason}`, { cause });
+}
+
+export function createPendingPurchaseError(): ApiError {
+  return new ApiError(409, 'purchase_pending', 'The store has not received the payment yet');
+}
+
+export function createForeignPurchaseError(): ApiError {
+  return new ApiError(
+    409,
+    'purchase_belongs_to_another_account',
+    'The purchase belongs to another account',
+  );
+}
+
+export function createStoreUnavailableError(cause: unknown): ApiError {
+  return new ApiError(503, 'store_unavailable', 'The store did not answer; retry later', { cause });
+}
