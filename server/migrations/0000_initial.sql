@@ -69,12 +69,31 @@ CREATE TABLE "forecast_tiles" (
 	CONSTRAINT "forecast_tiles_run_id_tile_row_tile_column_pk" PRIMARY KEY("run_id","tile_row","tile_column")
 );
 --> statement-breakpoint
+CREATE TABLE "sync_accounts" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"last_sequence" bigint DEFAULT 0 NOT NULL,
+	"record_count" integer DEFAULT 0 NOT NULL,
+	"byte_count" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sync_records" (
+	"user_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"id" text NOT NULL,
+	"sequence" bigint NOT NULL,
+	"content" text NOT NULL,
+	CONSTRAINT "sync_records_user_id_type_id_pk" PRIMARY KEY("user_id","type","id")
+);
+--> statement-breakpoint
 ALTER TABLE "apple_identities" ADD CONSTRAINT "apple_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "forecast_tiles" ADD CONSTRAINT "forecast_tiles_run_id_forecast_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."forecast_runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_accounts" ADD CONSTRAINT "sync_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_records" ADD CONSTRAINT "sync_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "apple_identities_user_id_index" ON "apple_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "tokens_user_id_index" ON "tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "purchases_user_id_index" ON "purchases" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "purchases_replaced_purchase_id_index" ON "purchases" USING btree ("replaced_purchase_id");
+CREATE INDEX "purchases_replaced_purchase_id_index" ON "purchases" USING btree ("replaced_purchase_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "sync_records_sequence_index" ON "sync_records" USING btree ("user_id","sequence");
