@@ -32,7 +32,10 @@ export function endSession(
 }
 
 function addAlert(progress: SessionProgress, kind: SessionAlertKind, timeMs = progress.timeMs) {
-  progress.alerts.push({ kind, timeMs });
+  const isRepeated = progress.alerts.some(
+    (alert) => alert.kind === kind && alert.timeMs === timeMs,
+  );
+  if (!isRepeated) progress.alerts.push({ kind, timeMs });
 }
 
 /** The first later stage that has time left. */

@@ -1,0 +1,56 @@
+import { afterEach, describe, expect, it, vi } from 'vitest';
+
+import {
+  buildHistoryCheckIn,
+  buildHistoryPlanDay,
+  buildHistoryRecords,
+  buildSessionLog,
+  getTestDate,
+} from '../../../test/helpers/buildHistoryRecords';
+import { getWeekStartDate, summarizeWeek } from './weekSummary';
+
+afterEach(() => vi.unstubAllEnvs());
+
+describe('getWeekStartDate', () => {
+  it.each(['UTC', 'Pacific/Kiritimati', 'Pacific/Pago_Pago', 'America/Santiago'])(
+    'is the Monday before a Sunday on a phone in %s',
+    (timeZone) => {
+      vi.stubEnv('TZ', timeZone);
+      expect(getWeekStartDate('2027-09-05')).toBe('2027-08-30');
+    },
+  );
+});
+
+describe('summarizeWeek', () => {
+  // Day 0 is a Monday.
+  const records = buildHistoryRecords({
+    sessionLogs: [
+      ...[-1, 0, 6, 7].map((dayIndex) => buildSessionLog(getTestDate(dayIndex))),
+      buildSessionLog(getTestDate(0), { frontSec: 190, backSec: 0, spfApplied: false }),
+    ],
+    planDays: [buildHistoryPlanDay(1, { status: 'rest' })],
+    checkIns: [buildHistoryCheckIn(getTestDate(2)), buildHistoryCheckIn(getTestDate(7))],
+  });
+  const week = summarizeWeek(records, getTestDate(3));
+
+  it('gives the minutes of Monday to Sunday', () => {
+    expect(week.days.map(({ minutes }) => minutes)).toEqual([23, 0, 0, 0, 0, 0, 20]);
+  });
+
+  it('marks rest days', () => {
+    expect(week.days.filter(({ isRest }) => isRest)).toMatchObject([{ date: getTestDate(1) }]);
+  });
+
+  it('marks check-ins', () => {
+    expect(week.days.map(({ checkIns }) => checkIns.length)).toEqual([0, 0, 1, 0, 0, 0, 0]);
+  });
+
+  it('totals only that week', () => {
+    expect(week).toMatchObject({
+      totalMinutes: 43,
+      sessionCount: 3,
+      spfRate: 2 / 3,
+      checkInCount: 1,
+    });
+  });
+});
