@@ -13,13 +13,16 @@ export interface DevSmtpServer {
   close: () => Promise<void>;
 }
 
-/** Receives mail on an ephemeral loopback port and keeps it in memory. */
+/** Keeps mail in memory, on an ephemeral loopback port. Rejects `.invalid` domains. */
 export async function startDevSmtpServer(): Promise<DevSmtpServer> {
   const messages: MailMessage[] = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo({ address }, _session, callback) {
+      callback(address.endsWith('.invalid') ? new Error(`No mailbox for ${address}`) : null);
+    },
     onData(stream, session, callback) {
       simpleParser(stream).then(({ subject = '', text = '' }) => {
         const to = session.envelope.rcptTo.map(({ address }) => address).join(', ');
