@@ -40,10 +40,14 @@ export const checkInContextSchema = z.object({
   planDays: z.array(planDaySchema).min(1).max(7),
   previousCheckIns: z.array(skinScoresSchema.extend({ date: localDateSchema })).max(50),
   reportedRedness: skinScoreSchema.optional(),
+  /** The scores of the comparison photo, to which measured changes are added. */
+  previousPhotoRedness: skinScoreSchema.optional(),
+  previousPhotoTanLevel: tanLevelSchema.optional(),
 });
 
 export const checkInResultSchema = skinScoresSchema.extend({ planDays: z.array(planDaySchema) });
 
+export type SkinScores = z.infer<typeof skinScoresSchema>;
 export type CheckIn = z.infer<typeof checkInSchema>;
 export type SkinReport = z.infer<typeof skinReportSchema>;
 export type CheckInContext = z.infer<typeof checkInContextSchema>;

@@ -1,3 +1,33 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
-export const planRoutes: FastifyPluginAsyncZod = async () => {};
+import { createPlanDays } from '../../../src/engine/plan/createPlanDays';
+import { validatePlanRequest } from '../../../src/engine/plan/planStart';
+import { apiErrorSchema } from '../../../src/schemas/common';
+import { createPlanRequestSchema, createPlanResponseSchema } from '../../../src/schemas/plan';
+import { ApiError } from '../http/ApiError';
+
+export const planRoutes: FastifyPluginAsyncZod = async (server) => {
+  server.post(
+    '/plans',
+    {
+      onRequest: server.requireEntitlement,
+      schema: {
+        summary: 'Compute the days of a new plan',
+        tags: ['plans'],
+        body: createPlanRequestSchema,
+        response: {
+          200: createPlanResponseSchema,
+          400: apiErrorSchema,
+          401: apiErrorSchema,
+          402: apiErrorSchema,
+        },
+      },
+    },
+    async ({ body }) => {
+      const nowMs = server.clock.getTime();
+      const error = validatePlanRequest(body, nowMs);
+      if (error) throw new ApiError(400, error.code, error.message);
+      return { planDays: createPlanDays(body, nowMs) };
+    },
+  );
+};
