@@ -1,4 +1,3 @@
-import { eq } from 'drizzle-orm'; // TRANSITION
 import type { FastifyBaseLogger } from 'fastify';
 
 import { DAY_MS, MINUTE_MS } from '../../../src/engine/time';
@@ -10,7 +9,6 @@ import { createForeignPurchaseError, createStoreUnavailableError } from './error
 import { findOwnerId, listPurchases, markPurchaseChecked, savePurchase } from './purchases';
 import type { ReceiptVerifier } from './ReceiptVerifier';
 import type { PurchaseRow } from './tables';
-import { entitlements } from './tables'; // TRANSITION
 
 export interface BillingContext {
   database: QueryExecutor;
@@ -67,13 +65,6 @@ export async function getEntitlement(
   nowMs: number,
 ): Promise<Entitlement | null> {
   const [latestRow] = await listPurchases(database, userId);
-  if (!latestRow)
-    return toEntitlement(
-      (
-        await database.select().from(entitlements).where(eq(entitlements.userId, userId))
-      )[0] as PurchaseRow,
-      nowMs,
-    ); // TRANSITION
   return toEntitlement(latestRow, nowMs);
 }
 
@@ -89,7 +80,6 @@ export async function getCurrentEntitlement(
   const nowMs = context.clock.getTime();
   const rows = await listPurchases(context.database, userId);
   const [latestRow] = rows;
-  if (!latestRow) return getEntitlement(context.database, userId, nowMs); // TRANSITION
   // The other purchases matter only when the latest one may not grant access.
   if (!latestRow || !isRefreshDue(latestRow, nowMs, maxAgeMs)) {
     return toEntitlement(latestRow, nowMs);

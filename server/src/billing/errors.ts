@@ -1,7 +1,17 @@
 import { ApiError } from '../http/ApiError';
 
-export function createInvalidReceiptError(reason: string, cause?: unknown): ApiError {
-  return new ApiError(400, 'invalid_receipt', `The receipt is invalid: ${reason}`, { cause });
+/** An unexpected HTTP status from a store. The log keeps `code` and `responseCode`. */
+export class StoreResponseError extends Error {
+  constructor(
+    readonly code: string,
+    readonly responseCode: number,
+  ) {
+    super(`${code} answered with HTTP status ${responseCode}`);
+  }
+}
+
+export function createInvalidReceiptError(reason: string): ApiError {
+  return new ApiError(400, 'invalid_receipt', `The receipt is invalid: ${reason}`);
 }
 
 export function createPendingPurchaseError(): ApiError {

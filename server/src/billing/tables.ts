@@ -28,13 +28,3 @@ export const purchases = pgTable(
 );
 
 export type PurchaseRow = typeof purchases.$inferSelect;
-
-// TRANSITION
-export const entitlements = pgTable('entitlements', {
-  userId: uuid()
-    .primaryKey()
-    .references(() => users.id, { onDelete: 'cascade' }),
-  productId: text({ enum: ['weekly', 'yearly'] }).notNull(),
-  isTrial: boolean().notNull(),
-  expiresAt: timestamp({ withTimezone: true }).notNull(),
-});

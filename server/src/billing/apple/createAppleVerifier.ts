@@ -11,7 +11,7 @@ import {
 import { findProductId } from '../../../../src/schemas/billing';
 import type { ServerClock } from '../../ServerClock';
 import type { BillingConfig } from '../config';
-import { createInvalidReceiptError } from '../errors';
+import { createInvalidReceiptError, StoreResponseError } from '../errors';
 import type { ReceiptVerifier } from '../ReceiptVerifier';
 import { AppStoreClient } from './AppStoreClient';
 
@@ -65,8 +65,9 @@ async function fetchSubscription(
   const { data: groups = [] } = await client
     .getAllSubscriptionStatuses(originalTransactionId)
     .catch((error: unknown) => {
-      if (error instanceof APIException && error.httpStatusCode === 404) return { data: [] };
-      throw error;
+      if (!(error instanceof APIException)) throw error;
+      if (error.httpStatusCode === 404) return { data: [] };
+      throw new StoreResponseError('apple.subscriptions', error.httpStatusCode);
     });
   const latest = groups
     .flatMap((group) => group.lastTransactions ?? [])

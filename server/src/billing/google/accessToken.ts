@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { MINUTE_MS, SECOND_MS } from '../../../../src/engine/time';
 import type { ServiceAccount } from '../config';
+import { StoreResponseError } from '../errors';
 import { fetchFromStore } from '../fetchFromStore';
 
 const SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
@@ -26,7 +27,7 @@ async function requestAccessToken(serviceAccount: ServiceAccount) {
       assertion,
     }),
   });
-  if (!response.ok) throw new Error(`Google's token endpoint answered ${response.status}`);
+  if (!response.ok) throw new StoreResponseError('google.token', response.status);
   return tokenResponseSchema.parse(await response.json());
 }
 

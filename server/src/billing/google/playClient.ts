@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { BillingConfig } from '../config';
+import { StoreResponseError } from '../errors';
 import { fetchFromStore } from '../fetchFromStore';
 import { createAccessTokenProvider } from './accessToken';
 
@@ -43,14 +44,14 @@ export function createPlayClient(config: BillingConfig) {
     async findSubscription(token: string): Promise<PlaySubscription | null> {
       const response = await sendRequest('GET', `subscriptionsv2/tokens/${token}`);
       if (UNKNOWN_TOKEN_STATUSES.includes(response.status)) return null;
-      if (!response.ok) throw new Error(`subscriptionsv2.get answered ${response.status}`);
+      if (!response.ok) throw new StoreResponseError('google.subscriptionsv2', response.status);
       return subscriptionSchema.parse(await response.json());
     },
 
     async acknowledgeSubscription(storeProductId: string, token: string): Promise<void> {
       const path = `subscriptions/${storeProductId}/tokens/${token}:acknowledge`;
       const response = await sendRequest('POST', path);
-      if (!response.ok) throw new Error(`subscriptions.acknowledge answered ${response.status}`);
+      if (!response.ok) throw new StoreResponseError('google.acknowledge', response.status);
     },
   };
 }
