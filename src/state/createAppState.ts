@@ -8,6 +8,8 @@ import {
   createEntitlementManager,
   type EntitlementManager,
 } from './entitlement/createEntitlementManager';
+import { loadForecastCache, type ForecastCache } from './forecast/loadForecastCache';
+import { loadDeviceLocation, type DeviceLocation } from './location/loadDeviceLocation';
 import { loadPreferences, type Preferences } from './preferences/loadPreferences';
 import { createRecordStore, type RecordStore } from './records/createRecordStore';
 import { createUserDataStore } from './records/createUserDataStore';
@@ -22,17 +24,21 @@ export interface AppState {
   entitlement: EntitlementManager;
   preferences: Preferences;
   sync: Sync;
+  forecastCache: ForecastCache;
+  deviceLocation: DeviceLocation;
   writeQueue: WriteQueue;
-  /** Starts background sync and entitlement checks. The returned function stops them. */
+  /** Starts locating, sync and entitlement checks. The returned function stops them. */
   start: () => Unsubscribe;
 }
 
 /** Loads the stored state without a network request. Rejects only if storage cannot be read. */
 export async function createAppState(services: Services): Promise<AppState> {
   const writeQueue = createWriteQueue(services);
-  const [preferences, credentials] = await Promise.all([
+  const [preferences, credentials, forecastCache, deviceLocation] = await Promise.all([
     loadPreferences(services.storage, writeQueue),
     loadCredentials(services),
+    loadForecastCache(services.storage, writeQueue),
+    loadDeviceLocation(services, writeQueue),
   ]);
   const userId = credentials.user?.id ?? null;
   const userDataStore = await createUserDataStore(services, writeQueue, userId);
@@ -51,7 +57,25 @@ export async function createAppState(services: Services): Promise<AppState> {
     records,
   });
   const sync = createSync({ services, api, account, userDataStore });
-  const start = () => combineUnsubscribes([sync.start(), entitlement.start()]);
+  account.store.subscribe(({ user }, { user: previousUser }) => {
+    if (previousUser && user?.id !== previousUser.id) {
+      forecastCache.removeDistantForecasts(deviceLocation.store.getState().coordinates);
+    }
+  });
+  const start = () =>
+    combineUnsubscribes([deviceLocation.start(), sync.start(), entitlement.start()]);
 
-  return { services, api, records, account, entitlement, preferences, sync, writeQueue, start };
+  return {
+    services,
+    api,
+    records,
+    account,
+    entitlement,
+    preferences,
+    sync,
+    forecastCache,
+    deviceLocation,
+    writeQueue,
+    start,
+  };
 }

@@ -1,0 +1,1 @@
+export { PassportScreen as default } from '../../src/screens/passport/PassportScreen';

@@ -1,0 +1,1 @@
+export { LogExposureScreen as default } from '../src/screens/logExposure/LogExposureScreen';

@@ -1,0 +1,1 @@
+export { NewPlanScreen as default } from '../src/screens/newPlan/NewPlanScreen';

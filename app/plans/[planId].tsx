@@ -1,0 +1,1 @@
+export { PlanDetailScreen as default } from '../../src/screens/plan/PlanDetailScreen';

@@ -1,0 +1,1 @@
+export { ReportBurnScreen as default } from '../src/screens/reportBurn/ReportBurnScreen';

@@ -1,0 +1,1 @@
+export { SkinAnalysisScreen as default } from '../src/screens/skinAnalysis/SkinAnalysisScreen';

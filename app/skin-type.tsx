@@ -1,0 +1,1 @@
+export { SkinTypeScreen as default } from '../src/screens/skinType/SkinTypeScreen';

@@ -1,0 +1,65 @@
+import type { Forecast } from '../../schemas/forecast';
+import { getDaylightEndTime } from '../daylight';
+import { roundHalfUp } from '../rounding';
+import { MINUTE_MS } from '../time';
+import { getUvBand, type UvBand } from '../uvBand';
+import {
+  coversTime,
+  getCurveEndTime,
+  getLocalDateAt,
+  getPointAt,
+  interpolateValue,
+  type UvCurve,
+} from '../uvCurve';
+import { getVerdict, isForecastStale, type Verdict } from './verdict';
+
+const MARK_INTERVAL_MS = 5 * MINUTE_MS;
+
+export interface CurrentConditions {
+  date: string;
+  uv: number;
+  band: UvBand;
+  clearSkyUv: number;
+  tempC: number;
+  isEstimate: boolean;
+  /** Null at night. */
+  daylightEndMs: number | null;
+  /** Null when the forecast is stale. */
+  verdict: Verdict | null;
+  /** With a "caution" or "no" verdict, the next time at UV 3 to 6, if the forecast has one. */
+  nextModerateTimeMs: number | null;
+}
+
+function findNextModerateTime(curve: UvCurve, nowMs: number): number | null {
+  const firstMarkMs = (Math.floor(nowMs / MARK_INTERVAL_MS) + 1) * MARK_INTERVAL_MS;
+  for (let timeMs = firstMarkMs; timeMs <= getCurveEndTime(curve); timeMs += MARK_INTERVAL_MS) {
+    const uv = roundHalfUp(interpolateValue(curve, 'uv', timeMs));
+    if (uv >= 3 && uv <= 6) return timeMs;
+  }
+  return null;
+}
+
+/** Null when `curve` does not reach `nowMs`: a missing UV value is never read as 0. */
+export function getCurrentConditions(
+  forecast: Forecast,
+  curve: UvCurve,
+  nowMs: number,
+): CurrentConditions | null {
+  if (!coversTime(curve, nowMs)) return null;
+  const date = getLocalDateAt(curve, nowMs);
+  const uv = interpolateValue(curve, 'uv', nowMs);
+  const daylightEndMs = getDaylightEndTime(forecast.sunTimes, date, nowMs);
+  const verdict = isForecastStale(forecast, nowMs) ? null : getVerdict(uv, daylightEndMs !== null);
+  const needsAlternative = verdict !== null && verdict.answer !== 'yes';
+  return {
+    date,
+    uv,
+    band: getUvBand(uv),
+    clearSkyUv: interpolateValue(curve, 'clearSkyUv', nowMs),
+    tempC: interpolateValue(curve, 'tempC', nowMs),
+    isEstimate: getPointAt(curve, nowMs).dataSource === 'estimate',
+    daylightEndMs,
+    verdict,
+    nextModerateTimeMs: needsAlternative ? findNextModerateTime(curve, nowMs) : null,
+  };
+}

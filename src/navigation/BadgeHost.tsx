@@ -1,0 +1,3 @@
+export function BadgeHost() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PlanHost() {
+  return null;
+}

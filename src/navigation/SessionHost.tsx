@@ -1,0 +1,3 @@
+export function SessionHost() {
+  return null;
+}

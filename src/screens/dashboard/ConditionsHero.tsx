@@ -1,0 +1,71 @@
+import { formatDate } from '../../components/format/dateFormat';
+import { useFormatter } from '../../components/format/useFormatter';
+import { AppText } from '../../components/ui/AppText';
+import { FlexColumn, FlexRow } from '../../components/ui/Flex';
+import { HeroHeader } from '../../components/ui/HeroHeader';
+import { IconGlyph } from '../../components/ui/IconGlyph';
+import { UV_BAND_NAMES } from '../../components/UvBandChip';
+import { SPACING } from '../../constants/metrics';
+import type { CurrentConditions } from '../../engine/outlook/currentConditions';
+import { roundHalfUp } from '../../engine/rounding';
+import { getLocalDateAt, type UvCurve } from '../../engine/uvCurve';
+import type { Forecast } from '../../schemas/forecast';
+import { LocationButton } from './LocationButton';
+import { VerdictPanel } from './VerdictPanel';
+
+interface ConditionsHeroProps {
+  forecast: Forecast;
+  curve: UvCurve;
+  conditions: CurrentConditions;
+  /** True when the forecast could not be refreshed. */
+  isOffline: boolean;
+}
+
+function describeDataSource(forecast: Forecast, conditions: CurrentConditions): string {
+  if (conditions.isEstimate) return 'Estimate: clear-sky UV, typical temperature';
+  const sourceName = forecast.modelRun?.isSynthetic ? 'Synthetic forecast' : 'Forecast';
+  const clearSkyUv = roundHalfUp(conditions.clearSkyUv);
+  const isCloudy = clearSkyUv > roundHalfUp(conditions.uv);
+  return isCloudy ? `${sourceName}: UV ${clearSkyUv} if the cloud clears` : sourceName;
+}
+
+export function ConditionsHero({ forecast, curve, conditions, isOffline }: ConditionsHeroProps) {
+  const { formatTemperature, formatTimeAt } = useFormatter();
+  const uv = roundHalfUp(conditions.uv);
+  const bandName = UV_BAND_NAMES[conditions.band];
+  const temperature = formatTemperature(conditions.tempC);
+
+  const fetchedAtMs = Date.parse(forecast.fetchedAt);
+  const fetchDate = getLocalDateAt(curve, fetchedAtMs);
+  const datePrefix = fetchDate === conditions.date ? '' : `${formatDate(fetchDate, 'dayMonth')}, `;
+
+  return (
+    <HeroHeader tint={conditions.daylightEndMs === null ? 'night' : conditions.band}>
+      <LocationButton deviceLabel={forecast.label} />
+      <FlexRow wrap justify="space-between" gap="none" style={{ marginVertical: -SPACING.small }}>
+        <FlexRow accessible role="img" accessibilityLabel={`UV index ${uv}, ${bandName}`}>
+          <AppText variant="heroNumeral">{uv}</AppText>
+          <FlexColumn gap="none">
+            <AppText variant="overline" maxFontSizeMultiplier={1.2}>
+              UV index
+            </AppText>
+            <AppText variant="title" maxFontSizeMultiplier={1.1}>
+              {bandName}
+            </AppText>
+            <AppText variant="bodyStrong" maxFontSizeMultiplier={1.5}>
+              {temperature}
+            </AppText>
+          </FlexColumn>
+        </FlexRow>
+      </FlexRow>
+      <VerdictPanel conditions={conditions} curve={curve} />
+      <FlexRow gap="small" justify="center" style={{ marginVertical: -SPACING.tiny }}>
+        {isOffline && <IconGlyph name="cloud-offline-outline" size={16} />}
+        <AppText variant="caption" align="center">
+          {isOffline ? 'Offline' : describeDataSource(forecast, conditions)} · updated {datePrefix}
+          {formatTimeAt(curve, fetchedAtMs)}
+        </AppText>
+      </FlexRow>
+    </HeroHeader>
+  );
+}

@@ -1,0 +1,3 @@
+export function LogExposureScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NewPlanScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PlanTabScreen() {
+  return null;
+}

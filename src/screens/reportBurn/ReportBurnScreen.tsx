@@ -1,0 +1,3 @@
+export function ReportBurnScreen() {
+  return null;
+}

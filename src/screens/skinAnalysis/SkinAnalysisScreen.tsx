@@ -1,0 +1,3 @@
+export function SkinAnalysisScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SkinTypeScreen() {
+  return null;
+}

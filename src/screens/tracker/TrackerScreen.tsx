@@ -1,0 +1,3 @@
+export function TrackerScreen() {
+  return null;
+}
