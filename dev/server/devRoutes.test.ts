@@ -72,6 +72,18 @@ it('lets the browser preview read an error response', async () => {
   ]);
 });
 
+it('serves the LiteRT runtime to the browser preview', async () => {
+  const response = await api.server.inject({
+    method: 'HEAD',
+    url: '/dev/litert/litert_wasm_internal.wasm',
+  });
+
+  expect(response.headers).toMatchObject({
+    'content-type': 'application/wasm',
+    'cross-origin-resource-policy': 'cross-origin',
+  });
+});
+
 describe('the dev clock', () => {
   it('stands still at rate 0', async () => {
     await setClock({ now: '2027-07-01T12:00:00+02:00', rate: 0 });

@@ -15,6 +15,7 @@ import { createDevRoutes } from './devRoutes';
 import { startDevSmtpServer, type DevSmtpServer } from './devSmtpServer';
 import { fakeAppleAuthenticator } from './fakeAppleAuthenticator';
 import { createFakeReceiptVerifier } from './fakeReceiptVerifier';
+import { litertAssets } from './litertAssets';
 
 export type DependencyOverrides = Partial<Omit<ServerDependencies, 'database' | 'clock'>>;
 
@@ -59,7 +60,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     mailer: createSmtpMailer(smtpServer.url, 'Sunpace <no-reply@sunpace.example>'),
     appleAuthenticator: fakeAppleAuthenticator,
     receiptVerifier: createFakeReceiptVerifier(clock),
-    plugins: [browserPreviewCors, createDevRoutes(clock, smtpServer)],
+    plugins: [browserPreviewCors, litertAssets, createDevRoutes(clock, smtpServer)],
     ...overrides,
   });
   const url = await server.listen({ host, port });

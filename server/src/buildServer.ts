@@ -43,7 +43,7 @@ export function buildServer(dependencies: ServerDependencies): FastifyInstance {
   const server = createHttpServer(dependencies);
   server.decorate('database', database);
   server.decorate('clock', clock);
-  server.register(authGuards);
+  server.register(authGuards, { receiptVerifier });
   for (const plugin of dependencies.plugins ?? []) server.register(plugin);
 
   server.register(healthRoutes);
@@ -55,6 +55,6 @@ export function buildServer(dependencies: ServerDependencies): FastifyInstance {
   server.register(planRoutes);
   server.register(visionRoutes);
   server.register(syncRoutes);
-  server.register(billingRoutes, { receiptVerifier });
+  server.register(billingRoutes, { context, receiptVerifier });
   return server;
 }

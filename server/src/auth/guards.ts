@@ -1,7 +1,8 @@
 import type { FastifyRequest } from 'fastify';
 import fastifyPlugin from 'fastify-plugin';
 
-import { getEntitlement } from '../billing/entitlements';
+import { getCurrentEntitlement } from '../billing/entitlements';
+import type { ReceiptVerifier } from '../billing/ReceiptVerifier';
 import { ApiError } from '../http/ApiError';
 import { authenticateToken } from './tokens';
 
@@ -30,7 +31,11 @@ export function getBearerToken(request: FastifyRequest): string {
   return token;
 }
 
-export const authGuards = fastifyPlugin(async (server) => {
+interface AuthGuardsOptions {
+  receiptVerifier: ReceiptVerifier;
+}
+
+export const authGuards = fastifyPlugin<AuthGuardsOptions>(async (server, { receiptVerifier }) => {
   const { database, clock } = server;
 
   async function requireUser(request: FastifyRequest) {
@@ -41,7 +46,8 @@ export const authGuards = fastifyPlugin(async (server) => {
 
   async function requireEntitlement(request: FastifyRequest) {
     await requireUser(request);
-    const entitlement = await getEntitlement(database, request.userId, clock.getTime());
+    const billingContext = { database, clock, receiptVerifier, log: request.log };
+    const entitlement = await getCurrentEntitlement(billingContext, request.userId);
     if (!entitlement?.active) {
       throw new ApiError(402, 'entitlement_required', 'This route needs an active subscription');
     }

@@ -1,0 +1,64 @@
+import { afterEach, beforeEach, expect, it } from 'vitest';
+
+import { createEmail, createSignInClient } from '../../../test/helpers/createSignInClient';
+import { createTestServer, type TestServer } from '../../../test/helpers/createTestServer';
+import { dumpDatabase } from '../../../test/helpers/dumpDatabase';
+
+const RECORD = { type: 'settings', id: 'settings', formatVersion: 1, ordinal: 1, fields: {} };
+let api: TestServer;
+
+beforeEach(async () => {
+  api = await createTestServer();
+});
+afterEach(() => api.close());
+
+/** A subscriber with a synced record and an unused sign-in code. */
+async function createAccount(email = createEmail()) {
+  const account = await api.signIn({ email });
+  const { headers } = account;
+  await api.server.inject({ method: 'PUT', url: '/sync', headers, payload: { records: [RECORD] } });
+  await createSignInClient(api, '198.51.100.1').requestCode(email);
+  return account;
+}
+
+const deleteAccount = (headers: Record<string, string>) =>
+  api.server.inject({ method: 'DELETE', url: '/account', headers });
+
+it("erases every row but the client IP's request count", async () => {
+  const { headers } = await createAccount();
+  expect(Object.keys(await dumpDatabase(api.database))).toEqual(
+    expect.arrayContaining(['purchases', 'sign_in_codes', 'sync_records', 'tokens']),
+  );
+
+  const response = await deleteAccount(headers);
+
+  expect(response.statusCode).toBe(204);
+  expect(await dumpDatabase(api.database)).toEqual({ rate_limit_windows: [expect.anything()] });
+});
+
+it("keeps another user's rows", async () => {
+  await createAccount();
+  const { rate_limit_windows, ...expectedRows } = await dumpDatabase(api.database);
+
+  await deleteAccount((await createAccount()).headers);
+
+  expect(await dumpDatabase(api.database)).toMatchObject(expectedRows);
+});
+
+it("revokes the tokens of the user's other phones", async () => {
+  const email = createEmail();
+  const { headers } = await api.signIn({ email });
+
+  await deleteAccount((await createAccount(email)).headers);
+
+  expect((await api.server.inject({ url: '/sync', headers })).statusCode).toBe(401);
+});
+
+it('gives the address an empty account at its next sign-in', async () => {
+  const email = createEmail();
+  await deleteAccount((await createAccount(email)).headers);
+
+  const { headers } = await api.signIn({ email });
+
+  expect((await api.server.inject({ url: '/sync', headers })).json().records).toEqual([]);
+});
