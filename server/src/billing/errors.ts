@@ -15,7 +15,11 @@ export function createInvalidReceiptError(reason: string): ApiError {
 }
 
 export function createPendingPurchaseError(): ApiError {
-  return new ApiError(409, 'purchase_pending', 'The store has not received the payment yet');
+  return new ApiError(
+    503,
+    'purchase_pending',
+    'The store has not received the payment; retry later',
+  );
 }
 
 export function createForeignPurchaseError(): ApiError {

@@ -22,6 +22,13 @@ test.each([
   expect((await getApi().server.inject({ method, url })).statusCode).toBe(401);
 });
 
+test('a user can send 100 receipts an hour', async () => {
+  const account = await createAccount();
+  const sendReceipt = () => account.verifyReceipt({ store: 'apple', payload: 'invalid' });
+  const responses = await Promise.all(Array.from({ length: 101 }, sendReceipt));
+  expect(responses.filter(({ statusCode }) => statusCode === 429)).toHaveLength(1);
+});
+
 describe.each(['apple', 'google'] as const)('a purchase on the %s store', (store) => {
   async function createReceipt(userId?: string) {
     const { appStore, googlePlay } = getStores();

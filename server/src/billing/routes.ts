@@ -1,14 +1,27 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
+import { HOUR_MS } from '../../../src/engine/time';
 import { entitlementResponseSchema, receiptSchema } from '../../../src/schemas/billing';
+import type { AuthContext } from '../auth/AuthContext';
+import { consumeRateLimits, type RateLimit } from '../auth/rateLimits';
 import { claimReceipt, getCurrentEntitlement, MIN_REFRESH_INTERVAL_MS } from './entitlements';
 import type { ReceiptVerifier } from './ReceiptVerifier';
 
-export const billingRoutes: FastifyPluginAsyncZod<{ receiptVerifier: ReceiptVerifier }> = async (
+/** Each receipt costs a store request, and all users share the stores' quotas. */
+const RECEIPT_LIMITS_PER_USER: RateLimit[] = [
+  { name: 'user-receipts', maxRequestCount: 100, windowMs: HOUR_MS },
+];
+
+interface BillingRouteOptions {
+  context: AuthContext;
+  receiptVerifier: ReceiptVerifier;
+}
+
+export const billingRoutes: FastifyPluginAsyncZod<BillingRouteOptions> = async (
   server,
-  { receiptVerifier },
+  { context, receiptVerifier },
 ) => {
-  const dependencies = { database: server.database, clock: server.clock, receiptVerifier };
+  const dependencies = { database: context.database, clock: context.clock, receiptVerifier };
 
   server.post(
     '/billing/verify',
@@ -20,9 +33,10 @@ export const billingRoutes: FastifyPluginAsyncZod<{ receiptVerifier: ReceiptVeri
         response: { 200: entitlementResponseSchema },
       },
     },
-    async ({ userId, body, log }) => ({
-      entitlement: await claimReceipt({ ...dependencies, log }, userId, body),
-    }),
+    async ({ userId, body, log }) => {
+      await consumeRateLimits(context, RECEIPT_LIMITS_PER_USER, userId);
+      return { entitlement: await claimReceipt({ ...dependencies, log }, userId, body) };
+    },
   );
 
   server.get(
