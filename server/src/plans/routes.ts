@@ -2,7 +2,6 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
 import { createPlanDays } from '../../../src/engine/plan/createPlanDays';
 import { validatePlanRequest } from '../../../src/engine/plan/planStart';
-import { apiErrorSchema } from '../../../src/schemas/common';
 import { createPlanRequestSchema, createPlanResponseSchema } from '../../../src/schemas/plan';
 import { ApiError } from '../http/ApiError';
 
@@ -13,14 +12,8 @@ export const planRoutes: FastifyPluginAsyncZod = async (server) => {
       onRequest: server.requireEntitlement,
       schema: {
         summary: 'Compute the days of a new plan',
-        tags: ['plans'],
         body: createPlanRequestSchema,
-        response: {
-          200: createPlanResponseSchema,
-          400: apiErrorSchema,
-          401: apiErrorSchema,
-          402: apiErrorSchema,
-        },
+        response: { 200: createPlanResponseSchema },
       },
     },
     async ({ body }) => {

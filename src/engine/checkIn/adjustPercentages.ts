@@ -80,6 +80,24 @@ function applyRednessHold(
   });
 }
 
+function applyRedness(
+  days: DayExposure[],
+  report: PlanReport,
+  earlierReports: readonly PlanReport[],
+): DayExposure[] {
+  if (report.redness === 0) return days;
+  if (report.redness < BURN_REDNESS) return applyRednessHold(days, report, earlierReports);
+  const reducedDays = report.isDuringPlan ? applyBurnReduction(days, report) : days;
+  if (!report.replacesMildRedness) return reducedDays;
+
+  // The burn replaces the date's hold, but must not raise a day that the hold had lowered further.
+  const heldDays = applyRednessHold(days, report, earlierReports);
+  const adjustment: Adjustment = { reason: 'recoveryRamp', timeMs: report.timeMs };
+  return reducedDays.map((day, dayIndex) =>
+    limitPercent(day, heldDays[dayIndex]?.percent ?? day.percent, adjustment),
+  );
+}
+
 /** Applies `dailyReports` in date order, each to the percentages that the earlier ones left. */
 export function adjustPercentages(
   rampDays: DayExposure[],
@@ -89,11 +107,7 @@ export function adjustPercentages(
   let days = rampDays;
   for (const [reportIndex, report] of dailyReports.entries()) {
     if (hasReachedTarget(report, targetShade)) days = applyTargetCap(days, report);
-    if (report.redness >= BURN_REDNESS) {
-      if (report.isDuringPlan) days = applyBurnReduction(days, report);
-    } else if (report.redness > 0) {
-      days = applyRednessHold(days, report, dailyReports.slice(0, reportIndex));
-    }
+    days = applyRedness(days, report, dailyReports.slice(0, reportIndex));
   }
   return days;
 }

@@ -1,10 +1,13 @@
 import type { SkinReport } from '../../schemas/checkIn';
+import { MILD_REDNESS } from './skinReports';
 
 /** A skin report as the rules of one plan see it. */
 export interface PlanReport extends Pick<SkinReport, 'date' | 'redness' | 'evenness' | 'tanLevel'> {
   timeMs: number;
   /** False for a report from outside the plan. Its rest days and holds apply, and nothing else. */
   isDuringPlan: boolean;
+  /** True for a merged report whose redness replaced an earlier redness 1 of its date. */
+  replacesMildRedness?: boolean;
 }
 
 function getHigherScore(left: number | null, right: number | null): number | null {
@@ -17,7 +20,10 @@ function mergeReports(earlier: PlanReport, later: PlanReport): PlanReport {
   const tanLevel = getHigherScore(earlier.tanLevel, later.tanLevel);
   const isRepeat =
     redness === earlier.redness && evenness === earlier.evenness && tanLevel === earlier.tanLevel;
-  return isRepeat ? earlier : { ...later, redness, isDuringPlan, evenness, tanLevel };
+  if (isRepeat) return earlier;
+  const replacesMildRedness =
+    earlier.replacesMildRedness || (earlier.redness === MILD_REDNESS && redness > MILD_REDNESS);
+  return { ...later, redness, isDuringPlan, evenness, tanLevel, replacesMildRedness };
 }
 
 /**

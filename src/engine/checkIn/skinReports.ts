@@ -1,6 +1,8 @@
 import type { SkinReport } from '../../schemas/checkIn';
 import { addDaysToDate } from '../time';
 
+export const MILD_REDNESS = 1;
+
 /** The lowest redness that counts as a burn. "I'm burned" reports this value. */
 export const BURN_REDNESS = 2;
 
