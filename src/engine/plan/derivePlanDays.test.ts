@@ -100,6 +100,12 @@ describe('burns', () => {
     expect(listPercentages(1)).toEqual(['rest', 'rest', 60, 75, 90]);
   });
 
+  it('rests on the first day after a burn on the day before the plan', () => {
+    scenario = createPlanScenario();
+    scenario.addReport(0, { redness: 2, planId: null });
+    expect(listPercentages(1)).toEqual(['rest', 60, 75, 90, 100]);
+  });
+
   it('marks the two session days after a burn as dose limited', () => {
     scenario.addReport(2, { redness: 2 });
     expect(listDayNumbersWithReason(2, 'doseLimited')).toEqual([4, 5]);

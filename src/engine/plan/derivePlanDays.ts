@@ -3,6 +3,7 @@ import type { DayForecast, PlanDay, PlanForecast } from '../../schemas/plan';
 import type { ExposureLog } from '../../schemas/session';
 import { calculateBaseMinutes, getRecommendedSpf } from '../baseMinutes';
 import type { PlanReport } from '../checkIn/dailyReports';
+import { addDaysToDate } from '../time';
 import { adjustPlanDays, recordAdjustments, type AdjustedDay } from './adjustPlanDays';
 import { createBaselineDay, type PlanRecords } from './createBaselineDay';
 import { markDoseLimitedDays } from './doseLimitedDays';
@@ -73,7 +74,11 @@ export function derivePlanDays(input: DerivePlanDaysInput): PlanDay[] {
   const { plan, planForecast, skinReports, sessionLogs, exposureLogs = [] } = input;
   const dayForecasts = planForecast.days.map((day) => getEffectiveDayForecast(day, input));
   const baselineDays = dayForecasts.map((day) => createBaselineDay(day, input));
-  const reports = skinReports.map((report) => toPlanReport(report, plan));
+  // Rest days and holds last two days, so an older report cannot affect the plan's minutes.
+  const earliestReportDate = addDaysToDate(plan.startDate, -1);
+  const reports = skinReports
+    .filter((report) => report.date >= earliestReportDate)
+    .map((report) => toPlanReport(report, plan));
   const planDays = adjustPlanDays(baselineDays, reports, plan.targetShade).map((day, dayIndex) =>
     describeForecastChange(day, dayForecasts[dayIndex]?.previous, plan),
   );
