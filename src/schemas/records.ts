@@ -8,7 +8,7 @@ import { exposureLogSchema, sessionLogSchema } from './session';
 import { accountSettingsSchema } from './settings';
 import { skinProfileSchema } from './skin';
 
-/** Each schema decodes a record's stored fields to the value that the app reads. */
+/** A change that would reject a stored record needs a migration; see docs/sync.md. */
 export const recordSchemas = {
   settings: accountSettingsSchema,
   skinProfile: skinProfileSchema,

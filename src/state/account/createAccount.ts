@@ -54,16 +54,16 @@ export function createAccount(dependencies: AccountDependencies, initialCredenti
         const userData = await userDataStore.openUserData(user.id);
         await saveToken(services, user.id, token);
 
-        if (previousUser === null) {
-          await moveGuestData(userDataStore.getCurrentData(), userData).catch(ignoreError);
-        } else if (previousUser.id !== user.id) {
+        if (previousUser !== null && previousUser.id !== user.id) {
           await cancelAllNotifications(services.notifier).catch(ignoreError);
           // An address has a new id only if its previous account was deleted, from another phone.
           if (user.email !== null && user.email === previousUser.email) {
             await userDataStore.eraseUserData(previousUser.id).catch(ignoreError);
           }
         }
-        await switchUser({ user, token }, userData);
+        const guestData = previousUser === null ? userDataStore.getCurrentData() : null;
+        const guestDataMove = guestData && moveGuestData(guestData, userData).catch(ignoreError);
+        await Promise.all([guestDataMove, switchUser({ user, token }, userData)]);
       }),
 
     /** Works offline. The user's records and photos stay on the phone for their next sign-in. */

@@ -1,6 +1,5 @@
 import type { Entitlement, ProductId } from '../../schemas/billing';
-import { isConnectionError } from '../../services/api/ApiRequestError';
-import { ignoreError } from '../createTaskQueue';
+import { ApiRequestError, isConnectionError } from '../../services/api/ApiRequestError';
 import {
   isReceiptRefusal,
   type EntitlementDependencies,
@@ -26,47 +25,52 @@ export function isEntitlementActive(entitlement: Entitlement | null, nowMs: numb
   return entitlement !== null && entitlement.active && nowMs < Date.parse(entitlement.expiresAt);
 }
 
-function isOtherAccountError(error: unknown): boolean {
-  return isReceiptRefusal(error) && error.status === 409;
+const OUTCOMES_BY_ERROR_CODE: Record<string, PurchaseOutcome> = {
+  purchase_belongs_to_another_account: 'otherAccount',
+  purchase_pending: 'pending',
+  unauthorized: 'needsSignIn',
+};
+
+function getErrorOutcome(error: unknown): PurchaseOutcome {
+  if (isConnectionError(error)) return 'needsConnection';
+  const code = error instanceof ApiRequestError ? error.code : null;
+  return OUTCOMES_BY_ERROR_CODE[code ?? ''] ?? 'failed';
 }
 
 /** Neither method rejects. */
 export function createPurchases(
-  { services, account }: EntitlementDependencies,
+  { services: { billing, connectivity }, account }: EntitlementDependencies,
   verifier: EntitlementVerifier,
 ) {
-  const { billing, connectivity } = services;
-
-  async function purchaseProduct(productId: ProductId): Promise<PurchaseOutcome> {
+  function runStoreAction(action: (userId: string) => Promise<PurchaseOutcome>) {
     const { user, token } = account.store.getState();
-    if (user === null || token === null) return 'needsSignIn';
-    if (!connectivity.isOnline()) return 'needsConnection';
-
-    const result = await billing.purchaseProduct(productId, user.id).catch(ignoreError);
-    if (result?.status !== 'purchased') return result?.status ?? 'failed';
-    try {
-      return (await verifier.verifyReceipt(result.receipt))?.active ? 'purchased' : 'failed';
-    } catch (error) {
-      if (isOtherAccountError(error)) return 'otherAccount';
-      return isReceiptRefusal(error) ? 'failed' : 'unverified';
-    }
+    if (user === null || token === null) return Promise.resolve<PurchaseOutcome>('needsSignIn');
+    if (!connectivity.isOnline()) return Promise.resolve<PurchaseOutcome>('needsConnection');
+    return action(user.id).catch(getErrorOutcome);
   }
 
-  async function restorePurchases(): Promise<PurchaseOutcome> {
-    if (account.store.getState().token === null) return 'needsSignIn';
-    if (!connectivity.isOnline()) return 'needsConnection';
-    try {
-      const receipt = await billing.restorePurchases();
-      const entitlement = await (receipt
-        ? verifier.verifyReceipt(receipt)
-        : verifier.requestEntitlement(null));
-      return entitlement?.active ? 'purchased' : 'nothingToRestore';
-    } catch (error) {
-      if (account.store.getState().token === null) return 'needsSignIn';
-      if (isOtherAccountError(error)) return 'otherAccount';
-      return isConnectionError(error) ? 'needsConnection' : 'failed';
-    }
-  }
+  return {
+    purchaseProduct: (productId: ProductId) =>
+      runStoreAction(async (userId) => {
+        // Nobody pays while the server is unreachable, or for an account that already subscribes.
+        if ((await verifier.requestEntitlement(null))?.active) return 'purchased';
 
-  return { purchaseProduct, restorePurchases };
+        const result = await billing.purchaseProduct(productId, userId);
+        if (result.status !== 'purchased') return result.status;
+        try {
+          return (await verifier.verifyReceipt(result.receipt))?.active ? 'purchased' : 'failed';
+        } catch (error) {
+          return isReceiptRefusal(error) ? getErrorOutcome(error) : 'unverified';
+        }
+      }),
+
+    restorePurchases: () =>
+      runStoreAction(async () => {
+        const receipt = await billing.restorePurchases();
+        const entitlement = await (receipt
+          ? verifier.verifyReceipt(receipt)
+          : verifier.requestEntitlement(null));
+        return entitlement?.active ? 'purchased' : 'nothingToRestore';
+      }),
+  };
 }

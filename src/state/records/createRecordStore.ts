@@ -13,9 +13,6 @@ import { getUnreadableCount, getUnreadableLines, resetUnreadableCount } from './
 export type RecordBatch = { [Type in RecordType]?: readonly RecordValue<Type>[] };
 export type RecordIdBatch = { [Type in RecordType]?: readonly string[] };
 
-/** The stored fields of a plan forecast differ from its value's, so it is only saved whole. */
-type PatchableType = Exclude<RecordType, 'planForecast'>;
-
 export type RecordStore = ReturnType<typeof createRecordStore>;
 
 /**
@@ -55,7 +52,7 @@ export function createRecordStore(userDataStore: UserDataStore) {
       }),
 
     /** Sets only the fields in `patch`, so a concurrent edit of another field survives. */
-    updateRecord: <Type extends PatchableType>(
+    updateRecord: <Type extends RecordType>(
       type: Type,
       id: string,
       patch: Partial<Omit<RecordValue<Type>, 'id'>>,

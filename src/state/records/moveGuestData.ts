@@ -5,6 +5,7 @@ import { createEntry } from './recordPage';
 /**
  * Moves the visitor's records into an account. They enter with revision and ordinal 0, so the
  * account's own settings and skin profile win, also when this phone has not downloaded them yet.
+ * The account has them in memory when this returns; the visitor keeps them until they are on disk.
  */
 export async function moveGuestData(guestData: UserData, accountData: UserData): Promise<void> {
   const latestProfile = guestData.getValues('skinProfile').at(-1);
