@@ -4,7 +4,9 @@ import { z } from 'zod';
 import { apiErrorSchema, coordinatesSchema } from '../../../src/schemas/common';
 import { forecastSchema } from '../../../src/schemas/forecast';
 import { buildForecast } from './buildForecast';
+import { describeError } from './describeError';
 import { resolveLocation } from './resolveLocation';
+import { createPointSeriesReader } from './store/readPointSeries';
 
 // `z.coerce` would read an empty parameter as 0, which is a valid coordinate.
 const decimalSchema = z
@@ -19,6 +21,8 @@ const forecastQuerySchema = z.object({
 });
 
 export const forecastRoutes: FastifyPluginAsyncZod = async (server) => {
+  const readPointSeries = createPointSeriesReader(server.database);
+
   server.get(
     '/forecast',
     {
@@ -28,6 +32,14 @@ export const forecastRoutes: FastifyPluginAsyncZod = async (server) => {
         response: { 200: forecastSchema, 400: apiErrorSchema },
       },
     },
-    async (request) => buildForecast(resolveLocation(request.query), server.clock.getTime()),
+    async (request) => {
+      const nowMs = server.clock.getTime();
+      // The estimate needs no database, so an outage does not take the UV away.
+      const series = await readPointSeries(request.query, nowMs).catch((error: unknown) => {
+        request.log.error({ reason: describeError(error) }, 'the model run could not be read');
+        return null;
+      });
+      return buildForecast(resolveLocation(request.query), series, nowMs);
+    },
   );
 };

@@ -1,9 +1,9 @@
+import { lte } from 'drizzle-orm';
+
 import { HOUR_MS } from '../../../src/engine/time';
 import type { Database } from '../database/connectDatabase';
+import { MAX_RUN_AGE_HOURS, RUN_PREFERENCE } from './store/readPointSeries';
 import { forecastRuns } from './tables';
-
-/** An older run is not served. */
-export const MAX_RUN_AGE_HOURS = 48;
 
 export interface ForecastRunStatus {
   runTime: string;
@@ -13,12 +13,17 @@ export interface ForecastRunStatus {
   isStale: boolean;
 }
 
-/** Null when no run is stored. */
+/** The newest run that has begun at `nowMs`, or null if there is none. */
 export async function getForecastRunStatus(
   database: Database,
   nowMs: number,
 ): Promise<ForecastRunStatus | null> {
-  const [run] = await database.select().from(forecastRuns);
+  const [run] = await database
+    .select()
+    .from(forecastRuns)
+    .where(lte(forecastRuns.runTime, new Date(nowMs)))
+    .orderBy(...RUN_PREFERENCE)
+    .limit(1);
   if (!run) return null;
   const ageHours = (nowMs - run.runTime.getTime()) / HOUR_MS;
   return {

@@ -16,6 +16,8 @@ const PERIHELION_TIME_MS = Date.UTC(2000, 0, 4);
 const ANOMALISTIC_YEAR_MS = 365.2596 * DAY_MS;
 const ORBIT_ECCENTRICITY = 0.0167;
 
+const SHORTWAVE_GAIN_PER_KM = 0.03;
+
 const GROUND_ALBEDO = 0.09;
 const SNOW_ALBEDO = 0.9;
 /** The depth at which snow hides the ground. */
@@ -54,17 +56,18 @@ export function calculateClearSkyShortwave(cosZenith: number): number {
 
 /** The mean clear-sky shortwave over an interval, in W/m², from the midpoint of each half hour. */
 export function calculateMeanClearSkyShortwave(
-  coordinates: Coordinates,
+  point: Coordinates & { elevationM: number },
   startTimeMs: number,
   endTimeMs: number,
 ): number {
   const sampleIntervalMs = HOUR_MS / 2;
   let sum = 0;
   for (let time = startTimeMs + sampleIntervalMs / 2; time < endTimeMs; time += sampleIntervalMs) {
-    sum += calculateClearSkyShortwave(calculateCosZenith(coordinates, time));
+    sum += calculateClearSkyShortwave(calculateCosZenith(point, time));
   }
   const sampleCount = (endTimeMs - startTimeMs) / sampleIntervalMs;
-  return sum / sampleCount / calculateSunDistanceAu(startTimeMs) ** 2;
+  const elevationFactor = 1 + (SHORTWAVE_GAIN_PER_KM * point.elevationM) / 1000;
+  return (elevationFactor * sum) / sampleCount / calculateSunDistanceAu(startTimeMs) ** 2;
 }
 
 /** The share of clear-sky UV that passes clouds which pass `shortwaveRatio` of the shortwave. */

@@ -10,7 +10,7 @@ import {
 
 const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
-/** At most one row is visible at a time: an import replaces it in one transaction. */
+/** A run and its tiles are written in one transaction, so a row here is a whole run. */
 export const forecastRuns = pgTable('forecast_runs', {
   id: integer().primaryKey().generatedAlwaysAsIdentity(),
   runTime: timestamp({ withTimezone: true }).notNull(),
