@@ -18,10 +18,10 @@ import {
   createMemorySecureStorage,
   createMemoryStorage,
 } from '../../dev/client/fakes/memoryStorage';
+import { DEFAULT_NOW } from '../../dev/client/launchOptions';
+import type { Camera } from '../../src/services/camera/Camera';
 import type { Services } from '../../src/services/Services';
 import type { PermissionStatus } from '../../src/services/types';
-
-export const DEFAULT_NOW = '2026-06-15T09:00:00.000Z';
 
 export interface FakeServicesOptions {
   /** An ISO instant or epoch milliseconds. Ignored when `clock` is given. */
@@ -58,7 +58,10 @@ export function createFakeServices(options: FakeServicesOptions = {}) {
     appLifecycle,
     appleSignIn: createFakeAppleSignIn(() => null),
     billing: createFakeBilling(clock),
-    camera: { ...createFakePermission(permissions.camera), Preview: () => null },
+    camera: {
+      ...createFakePermission(permissions.camera),
+      Preview: (() => null) as Camera['Preview'],
+    },
     clock,
     connectivity,
     cuePlayer: createFakeCuePlayer(),

@@ -1,0 +1,4 @@
+module.exports = async function stopApiHost() {
+  if (globalThis.apiHost.connected) globalThis.apiHost.disconnect();
+  await globalThis.apiHostExit;
+};
