@@ -5,9 +5,11 @@ CREATE TABLE "apple_identities" (
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limit_windows" (
-	"key_hash" text PRIMARY KEY NOT NULL,
+	"subject_hash" text NOT NULL,
+	"limit_name" text NOT NULL,
 	"request_count" integer NOT NULL,
-	"expires_at" timestamp with time zone NOT NULL
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "rate_limit_windows_subject_hash_limit_name_pk" PRIMARY KEY("subject_hash","limit_name")
 );
 --> statement-breakpoint
 CREATE TABLE "sign_in_codes" (
