@@ -1,0 +1,14 @@
+import type { Page } from 'playwright-core';
+
+import type { Scenario } from '../screenshots/Scenario';
+
+const route = '/city-search';
+const typeQuery = (query: string) => (page: Page) => page.getByRole('textbox').fill(query);
+
+export const scenarios: Scenario[] = [
+  { name: 'city-search-start', route, options: { entitlement: 'active', history: {} } },
+  { name: 'city-search-results', route, prepare: typeQuery('paris') },
+  { name: 'city-search-empty', route, prepare: typeQuery('qqxxzz') },
+  { name: 'city-search-offline', route, options: { isOffline: true }, prepare: typeQuery('paris') },
+  { name: 'city-search-denied', route, options: { location: 'denied' } },
+];
