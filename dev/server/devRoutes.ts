@@ -9,6 +9,7 @@ import type { DevClock } from './devClock';
 import { devClockRoutes } from './devClockRoutes';
 import type { DevSmtpServer } from './devSmtpServer';
 import { grantEntitlement } from './grantEntitlement';
+import { syntheticRunRoutes } from './syntheticRunRoutes';
 
 const entitlementStateSchema = z.enum(['none', 'trial', 'active', 'expired']);
 const mailMessageSchema = z.object({ to: z.string(), subject: z.string(), text: z.string() });
@@ -17,6 +18,7 @@ export function createDevRoutes(clock: DevClock, smtpServer: DevSmtpServer): Fas
   return async (server) => {
     const { database } = server;
     server.register(devClockRoutes, { clock });
+    server.register(syntheticRunRoutes);
 
     server.post(
       '/dev/sign-in',

@@ -12,11 +12,13 @@ beforeEach(async () => {
 });
 afterEach(() => api.close());
 
-/** A subscriber with a synced record and an unused sign-in code. */
+/** A subscriber with a synced record, a counted receipt request and an unused sign-in code. */
 async function createAccount(email = createEmail()) {
   const account = await api.signIn({ email });
   const { headers } = account;
   await api.server.inject({ method: 'PUT', url: '/sync', headers, payload: { records: [RECORD] } });
+  const receipt = { store: 'apple', payload: 'invalid' };
+  await api.server.inject({ method: 'POST', url: '/billing/verify', headers, payload: receipt });
   await createSignInClient(api, '198.51.100.1').requestCode(email);
   return account;
 }

@@ -1,4 +1,4 @@
-import { inArray, lte, sql } from 'drizzle-orm';
+import { eq, lte, sql } from 'drizzle-orm';
 
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../src/engine/time';
 import { RateLimitError } from '../http/RateLimitError';
@@ -29,13 +29,8 @@ export const SIGN_IN_LIMITS_PER_CLIENT: RateLimit[] = [
   { name: 'client-sign-ins', maxRequestCount: 100, windowMs: 15 * MINUTE_MS },
 ];
 
-function hashKey({ authSecret }: AuthContext, limit: RateLimit, subject: string): string {
-  return hashWithSecret(authSecret, limit.name, subject);
-}
-
-function matchWindows(context: AuthContext, limits: RateLimit[], subject: string) {
-  const keyHashes = limits.map((limit) => hashKey(context, limit, subject));
-  return inArray(rateLimitWindows.keyHash, keyHashes);
+function matchSubject({ authSecret }: AuthContext, subject: string) {
+  return eq(rateLimitWindows.subjectHash, hashWithSecret(authSecret, subject));
 }
 
 /** Counts one request against each limit in turn, and throws at the first that it exceeds. */
@@ -45,19 +40,20 @@ export async function consumeRateLimits(
   subject: string,
 ): Promise<void> {
   const nowMs = context.clock.getTime();
-  const { keyHash, requestCount, expiresAt } = rateLimitWindows;
+  const { subjectHash, limitName, requestCount, expiresAt } = rateLimitWindows;
   const isExpired = lte(expiresAt, new Date(nowMs));
 
   for (const limit of limits) {
     const [window] = await context.database
       .insert(rateLimitWindows)
       .values({
-        keyHash: hashKey(context, limit, subject),
+        subjectHash: hashWithSecret(context.authSecret, subject),
+        limitName: limit.name,
         requestCount: 1,
         expiresAt: new Date(nowMs + limit.windowMs),
       })
       .onConflictDoUpdate({
-        target: keyHash,
+        target: [subjectHash, limitName],
         set: {
           requestCount: sql`case when ${isExpired} then 1 else ${requestCount} + 1 end`,
           expiresAt: sql`case when ${isExpired} then excluded.expires_at else ${expiresAt} end`,
@@ -70,22 +66,14 @@ export async function consumeRateLimits(
   }
 }
 
-/** Reverses `consumeRateLimits` for a request that had no effect. */
-export async function refundRateLimits(
-  context: AuthContext,
-  limits: RateLimit[],
-  subject: string,
-): Promise<void> {
+/** Takes back one request, which had no effect, from each of the subject's windows. */
+export async function refundRateLimits(context: AuthContext, subject: string): Promise<void> {
   await context.database
     .update(rateLimitWindows)
     .set({ requestCount: sql`${rateLimitWindows.requestCount} - 1` })
-    .where(matchWindows(context, limits, subject));
+    .where(matchSubject(context, subject));
 }
 
-export async function deleteRateLimits(
-  context: AuthContext,
-  limits: RateLimit[],
-  subject: string,
-): Promise<void> {
-  await context.database.delete(rateLimitWindows).where(matchWindows(context, limits, subject));
+export async function deleteRateLimits(context: AuthContext, subject: string): Promise<void> {
+  await context.database.delete(rateLimitWindows).where(matchSubject(context, subject));
 }

@@ -39,7 +39,7 @@ export async function sendSignInCode(
   try {
     await mailer.sendMessage(createCodeMessage(email, code));
   } catch (error) {
-    await refundRateLimits(context, CODE_LIMITS_PER_ADDRESS, email);
+    await refundRateLimits(context, email);
     throw error;
   }
 

@@ -1,4 +1,4 @@
-import { index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 /** A table that holds a user's records references `users.id` with `onDelete: 'cascade'`. */
 export const users = pgTable('users', {
@@ -30,11 +30,17 @@ export const signInCodes = pgTable('sign_in_codes', {
   expiresAt: timestamp({ withTimezone: true }).notNull(),
 });
 
-export const rateLimitWindows = pgTable('rate_limit_windows', {
-  keyHash: text().primaryKey(),
-  requestCount: integer().notNull(),
-  expiresAt: timestamp({ withTimezone: true }).notNull(),
-});
+export const rateLimitWindows = pgTable(
+  'rate_limit_windows',
+  {
+    /** The HMAC of an email address, an IP address or a user id. */
+    subjectHash: text().notNull(),
+    limitName: text().notNull(),
+    requestCount: integer().notNull(),
+    expiresAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.subjectHash, table.limitName] })],
+);
 
 export const appleIdentities = pgTable(
   'apple_identities',

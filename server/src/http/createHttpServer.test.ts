@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { z } from 'zod';
 
 import { createHttpServer } from './createHttpServer';
 
@@ -11,6 +12,15 @@ it.each(['br', 'gzip'])('compresses a large response with %s', async (encoding) 
   const response = await server.inject({ url: '/large', headers: { 'accept-encoding': encoding } });
 
   expect(response.headers['content-encoding']).toBe(encoding);
+});
+
+it.each([
+  ['strips an undeclared field', { uv: 7, secret: 'x' }, { uv: 7 }],
+  ['withholds the invalid body', { uv: NaN }, expect.objectContaining({ code: 'internal_error' })],
+])('%s of a response', async (_title, body, expectedBody) => {
+  const server = createServer();
+  server.get('/', { schema: { response: { 200: z.object({ uv: z.number() }) } } }, () => body);
+  expect((await server.inject('/')).json()).toEqual(expectedBody);
 });
 
 it('sets security headers', async () => {

@@ -1,7 +1,8 @@
 import fastifyCompress from '@fastify/compress';
 import fastifyHelmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 
 import { MINUTE_MS } from '../../../src/engine/time';
 import { handleError, handleNotFound, handleParserError } from './handleError';
@@ -12,6 +13,15 @@ export interface HttpOptions {
   log: LogOptions;
   /** IP addresses and CIDR ranges whose `X-Forwarded-For` header identifies the client. */
   trustedProxies?: string[];
+}
+
+/**
+ * Validates a response and strips undeclared fields. The type provider's serializer encodes, which
+ * zod cannot compile, and would cost more than building a forecast does.
+ */
+function compileSerializer({ schema }: { schema: z.ZodType }) {
+  const compiledSchema = z.compile(schema);
+  return (body: unknown) => JSON.stringify(compiledSchema.parse(body));
 }
 
 /** Many clients send `Content-Type: application/json` with every request, body or not. */
@@ -49,14 +59,18 @@ export function createHttpServer({ log, trustedProxies }: HttpOptions): FastifyI
     clientErrorHandler: handleParserError,
   });
   server.setValidatorCompiler(validatorCompiler);
-  server.setSerializerCompiler(serializerCompiler);
+  server.setSerializerCompiler(compileSerializer);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleNotFound);
   acceptEmptyJsonBody(server);
   disableKeepAliveOnClose(server);
 
   server.register(fastifyHelmet);
-  server.register(fastifyCompress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  server.register(fastifyCompress, {
+    encodings: ['br', 'gzip'],
+    zlibOptions: { level: 3 },
+    globalDecompression: false,
+  });
   server.register(openApiDocument);
   return server;
 }
