@@ -1,3 +1,5 @@
+import { constants as zlibConstants } from 'node:zlib';
+
 import fastifyCompress from '@fastify/compress';
 import fastifyHelmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance } from 'fastify';
@@ -66,8 +68,10 @@ export function createHttpServer({ log, trustedProxies }: HttpOptions): FastifyI
   disableKeepAliveOnClose(server);
 
   server.register(fastifyHelmet);
+  // Higher levels save a few hundred bytes of a forecast for three times the CPU time.
   server.register(fastifyCompress, {
     encodings: ['br', 'gzip'],
+    brotliOptions: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
     zlibOptions: { level: 3 },
     globalDecompression: false,
   });
