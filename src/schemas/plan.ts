@@ -25,6 +25,8 @@ export const planSchema = z.object({
   prefersAfternoon: z.boolean(),
   status: z.enum(['active', 'completed', 'abandoned']),
   createdAt: instantSchema,
+  /** When the user replaced it. Absent if a plan from another phone replaced it during sync. */
+  replacedAt: instantSchema.optional(),
 });
 
 const spfSchema = z.literal([15, 30, 50]);

@@ -49,3 +49,8 @@ export function findTodayPlanDay(
 export function isAllRestPlan(planDays: readonly PlanDay[]): boolean {
   return planDays.every((day) => day.status === 'rest');
 }
+
+/** Plan days depend on the time only through this count. */
+export function countEndedDays({ days }: PlanForecast, nowMs: number): number {
+  return days.filter((day) => getDayEndTime(day) <= nowMs).length;
+}

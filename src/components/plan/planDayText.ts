@@ -1,0 +1,67 @@
+import type { AdjustmentReason, PlanDay, RestReason } from '../../schemas/plan';
+import type { Formatter } from '../format/createFormatter';
+
+export const REST_REASON_TEXTS: Record<RestReason, string> = {
+  tooWeak: 'The sun is too weak to tan: it doesn’t hold UV 3 for ten minutes.',
+  tooStrong: 'The sun is too strong, or would be if the cloud cleared.',
+  noWindowLeft: 'The day’s gentler sun was already over when it was planned.',
+  burn: 'Your skin was burned, so it rests that day and the next.',
+  chosen: 'You chose to rest. The plan carries on from where you were.',
+};
+
+export const ADJUSTMENT_REASON_TEXTS: Record<AdjustmentReason, string> = {
+  rednessHold: 'Held at your last session’s level, because your skin was a little red.',
+  burnReduction: 'Shortened by a fifth after a burn.',
+  recoveryRamp: 'Building back up slowly after redness.',
+  unevenTone: 'A little longer on your back, to even out your tone.',
+  targetReached: 'Kept short, because you’ve reached your target shade.',
+  shortenedToFit: 'Shortened to fit the window.',
+  missedDay: 'Shorter because you missed a day. Missed minutes are never made up.',
+  earlierRestDay: 'Shorter because you rested on an earlier day.',
+  doseLimited: 'Your daily limit is lower after redness, so the session may be cut short.',
+  newerForecast: 'Adjusted because a newer forecast changed an earlier day.',
+};
+
+export const INTENSITY_LABELS: Record<PlanDay['intensity'], string> = {
+  low: 'Low',
+  medium: 'Medium',
+  high: 'High',
+  rest: 'Rest',
+};
+
+/** "14 + 14 min". */
+export function formatSideMinutes(day: Pick<PlanDay, 'frontMin' | 'backMin'>): string {
+  return `${day.frontMin}\u00A0+\u00A0${day.backMin}\u00A0min`;
+}
+
+/** The window in the destination's time, or null on a rest day. */
+export function formatPlanWindow(
+  { windowStart, windowEnd }: Pick<PlanDay, 'windowStart' | 'windowEnd'>,
+  formatter: Formatter,
+): string | null {
+  return windowStart && windowEnd ? formatter.formatClockRange(windowStart, windowEnd) : null;
+}
+
+function describeForecastChange(day: PlanDay, formatter: Formatter): string {
+  const before = day.beforeForecastChange;
+  if (!before) return ADJUSTMENT_REASON_TEXTS.newerForecast;
+
+  const trend = day.peakUv < before.peakUv ? 'lowered' : 'raised';
+  const cause =
+    day.peakUv === before.peakUv
+      ? 'A newer forecast changed this day.'
+      : `A newer forecast ${trend} the peak from UV ${before.peakUv} to ${day.peakUv}.`;
+  const earlierWindow = formatPlanWindow(before, formatter);
+  if (!earlierWindow) return `${cause} It was a rest day.`;
+  return `${cause} It was ${earlierWindow}, ${formatSideMinutes(before)}, SPF ${before.spf}.`;
+}
+
+/** One sentence for each reason why `day` is rest or differs from the plain ramp. */
+export function explainPlanDay(day: PlanDay, formatter: Formatter): string[] {
+  const adjustmentTexts = day.adjustmentReasons.map((reason) =>
+    reason === 'newerForecast'
+      ? describeForecastChange(day, formatter)
+      : ADJUSTMENT_REASON_TEXTS[reason],
+  );
+  return day.restReason ? [REST_REASON_TEXTS[day.restReason], ...adjustmentTexts] : adjustmentTexts;
+}
