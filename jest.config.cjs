@@ -1,11 +1,9 @@
-const path = require('node:path');
-
 function createProject(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...preset,
     displayName: platform,
-    roots: ['app', 'dev', 'modules', 'src', 'test'].map((name) => path.join(__dirname, name)),
+    roots: ['app', 'dev', 'modules', 'src', 'test'].map((name) => `<rootDir>/${name}`),
     testMatch: ['**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver',
     transform: {

@@ -21,11 +21,12 @@ function drawLabel(label: string, width: number): Buffer {
   );
 }
 
-async function loadImage({ path, width }: SheetImage) {
+async function loadImage({ label, path, width }: SheetImage) {
   const { data, info } = await sharp(path).resize({ width }).toBuffer({ resolveWithObject: true });
   const height = Math.min(info.height, MAX_IMAGE_HEIGHT_PX);
   return {
     height,
+    label: height < info.height ? `${label} (cropped)` : label,
     input: await sharp(data).extract({ left: 0, top: 0, width, height }).toBuffer(),
   };
 }
@@ -40,7 +41,7 @@ export async function writeContactSheet(rows: SheetImage[][], path: string): Pro
     for (const image of row) {
       const loaded = await loadImage(image);
       overlays.push(
-        { input: drawLabel(image.label, image.width), left, top },
+        { input: drawLabel(loaded.label, image.width), left, top },
         { input: loaded.input, left, top: top + LABEL_HEIGHT_PX },
       );
       left += image.width + GAP_PX;

@@ -14,25 +14,20 @@ const HAPTICS: Record<HapticKind, () => Promise<void>> = {
   stageChange: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
 };
 
-async function createSilencePlayer(): Promise<AudioPlayer> {
-  await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
-  const player = createAudioPlayer(silenceAsset);
-  player.loop = true;
-  return player;
-}
-
 /**
  * expo-speech neither takes Android's audio focus nor ends iOS's audio session, but an expo-audio
  * player does both. Silence therefore plays, and ducks other audio, for as long as speech lasts.
  */
 export function createDeviceCuePlayer(): CuePlayer {
   const utterances = new Set<symbol>();
-  let silencePlayer: Promise<AudioPlayer> | undefined;
+  let silencePlayer: AudioPlayer | undefined;
 
   /** A refused audio session, as during a call, leaves speech without ducking. */
   async function updateDucking() {
     try {
-      const player = await (silencePlayer ??= createSilencePlayer());
+      await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
+      const player = (silencePlayer ??= createAudioPlayer(silenceAsset));
+      player.loop = true;
       if (utterances.size > 0) player.play();
       else player.pause();
     } catch (error) {
