@@ -5,7 +5,7 @@ import { Piscina } from 'piscina';
 
 import { ApiError } from '../http/ApiError';
 import { RateLimitError } from '../http/RateLimitError';
-import type { PhotoResult } from './photoWorker';
+import type { PhotoResult } from './measurePhoto';
 import { clampValue } from './statistics';
 
 export interface PhotoPoolOptions {

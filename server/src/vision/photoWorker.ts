@@ -1,22 +1,5 @@
-import { decodePhoto } from './decodePhoto';
-import { type FaceModels, loadFaceModels } from './face/faceModels';
-import { locateFace } from './face/locateFace';
-import { measureFace } from './measure/measureFace';
-import type { SkinMeasurement } from './measure/SkinMeasurement';
-import { PhotoError, type PhotoErrorCode } from './PhotoError';
-
-/** An error's own properties do not survive the copy between threads, so its code is a value. */
-export type PhotoResult = { measurement: SkinMeasurement } | { errorCode: PhotoErrorCode };
-
-async function measurePhoto(models: FaceModels, file: Uint8Array): Promise<PhotoResult> {
-  try {
-    const image = await decodePhoto(file);
-    return { measurement: measureFace(image, locateFace(models, image)) };
-  } catch (error) {
-    if (error instanceof PhotoError) return { errorCode: error.code };
-    throw error;
-  }
-}
+import { loadFaceModels } from './face/faceModels';
+import { measurePhoto } from './measurePhoto';
 
 // Piscina sends a thread no task until this promise resolves.
 export default loadFaceModels().then((models) => (file: Uint8Array) => measurePhoto(models, file));

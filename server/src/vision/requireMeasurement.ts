@@ -1,7 +1,7 @@
 import { ApiError } from '../http/ApiError';
 import type { SkinMeasurement } from './measure/SkinMeasurement';
 import type { PhotoErrorCode } from './PhotoError';
-import type { PhotoResult } from './photoWorker';
+import type { PhotoResult } from './measurePhoto';
 
 const RESPONSES: Record<PhotoErrorCode, [statusCode: number, message: string]> = {
   invalid_photo: [400, 'The photo is not a complete JPEG, PNG or WebP file'],

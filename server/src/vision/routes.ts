@@ -10,27 +10,10 @@ import { scoreCheckIn } from './checkIn/scoreCheckIn';
 import { classifySkin } from './classifySkin';
 import { createPhotoPool } from './photoPool';
 import { requireMeasurement } from './requireMeasurement';
-
-const UPLOAD_LIMITS = { fileSize: 10 * 1024 * 1024, fieldSize: 100_000, parts: 3 };
-
-const photoSchema = z
-  .instanceof(Buffer, { error: 'expected a file' })
-  .meta({ type: 'string', format: 'binary' });
-
-/** A part sent as application/json arrives parsed; a text field or a file does not. */
-function parseJsonPart(value: unknown, context: z.RefinementCtx): unknown {
-  if (typeof value !== 'string' && !Buffer.isBuffer(value)) return value;
-  try {
-    return JSON.parse(value.toString());
-  } catch {
-    context.addIssue('expected JSON');
-    return z.NEVER;
-  }
-}
+import { parseJsonPart, photoSchema, readMultipartBody, UPLOAD_LIMITS } from './uploads';
 
 export const visionRoutes: FastifyPluginAsyncZod = async (server) => {
-  // Files are buffered in memory and never written anywhere.
-  await server.register(multipart, { attachFieldsToBody: 'keyValues', limits: UPLOAD_LIMITS });
+  await server.register(multipart, { limits: UPLOAD_LIMITS });
 
   const pool = createPhotoPool({
     onThreadError: (error) => server.log.error({ err: error }, 'photo thread failed'),
@@ -39,6 +22,7 @@ export const visionRoutes: FastifyPluginAsyncZod = async (server) => {
   server.addHook('onRequest', server.requireEntitlement);
   // Under overload, answer before the upload is read.
   server.addHook('onRequest', async () => pool.assertCapacity());
+  server.addHook('preValidation', readMultipartBody);
 
   server.post(
     '/skin/analyze',
