@@ -90,7 +90,7 @@ export const HERO_GRADIENTS: Record<ColorScheme, Record<HeroTint, GradientStops>
   },
   dark: {
     low: ['#1D2B23', '#2F5A44'],
-    moderate: ['#2E2714', '#65521A'],
+    moderate: ['#302512', '#6E5016'],
     high: ['#33220F', '#7A4719'],
     veryHigh: ['#351C17', '#80392B'],
     extreme: ['#271E32', '#573F72'],
@@ -134,3 +134,6 @@ export const ARTWORK_COLORS = {
   onPhoto: '#FFFFFF',
   photoScrim: 'rgba(26, 23, 20, 0.62)',
 } as const;
+
+/** Redness 0 to 3. */
+export const REDNESS_COLORS = ['#E9CDB0', '#EBB3A0', '#DE7F6C', '#B8432F'] as const;

@@ -22,7 +22,7 @@ interface ConditionsHeroProps {
 }
 
 function describeDataSource(forecast: Forecast, conditions: CurrentConditions): string {
-  if (conditions.isEstimate) return 'Estimate: clear-sky UV, typical temperature';
+  if (conditions.isEstimate) return 'Clear-sky UV estimate';
   const sourceName = forecast.modelRun?.isSynthetic ? 'Synthetic forecast' : 'Forecast';
   const clearSkyUv = roundHalfUp(conditions.clearSkyUv);
   const isCloudy = clearSkyUv > roundHalfUp(conditions.uv);
@@ -42,7 +42,7 @@ export function ConditionsHero({ forecast, curve, conditions, isOffline }: Condi
   return (
     <HeroHeader tint={conditions.daylightEndMs === null ? 'night' : conditions.band}>
       <LocationButton deviceLabel={forecast.label} />
-      <FlexRow wrap justify="space-between" gap="none" style={{ marginVertical: -SPACING.small }}>
+      <FlexRow wrap justify="space-between" gap="tiny" style={{ marginVertical: -SPACING.small }}>
         <FlexRow accessible role="img" accessibilityLabel={`UV index ${uv}, ${bandName}`}>
           <AppText variant="heroNumeral">{uv}</AppText>
           <FlexColumn gap="none">
@@ -52,19 +52,36 @@ export function ConditionsHero({ forecast, curve, conditions, isOffline }: Condi
             <AppText variant="title" maxFontSizeMultiplier={1.1}>
               {bandName}
             </AppText>
-            <AppText variant="bodyStrong" maxFontSizeMultiplier={1.5}>
-              {temperature}
-            </AppText>
           </FlexColumn>
         </FlexRow>
+        <FlexColumn
+          accessible
+          accessibilityLabel={`${conditions.isEstimate ? 'Typical temperature' : 'Temperature'} ${temperature}`}
+          gap="none"
+        >
+          <AppText variant="overline" maxFontSizeMultiplier={1.2}>
+            {conditions.isEstimate ? 'Typical' : 'Now'}
+          </AppText>
+          <AppText variant="title" maxFontSizeMultiplier={1.1}>
+            {temperature}
+          </AppText>
+        </FlexColumn>
       </FlexRow>
       <VerdictPanel conditions={conditions} curve={curve} />
-      <FlexRow gap="small" justify="center" style={{ marginVertical: -SPACING.tiny }}>
-        {isOffline && <IconGlyph name="cloud-offline-outline" size={16} />}
-        <AppText variant="caption" align="center">
-          {isOffline ? 'Offline' : describeDataSource(forecast, conditions)} · updated {datePrefix}
-          {formatTimeAt(curve, fetchedAtMs)}
-        </AppText>
+      <FlexRow
+        wrap
+        justify="space-between"
+        gap="tiny"
+        style={{ marginVertical: -SPACING.tiny, paddingHorizontal: SPACING.tiny }}
+      >
+        <AppText variant="caption">{describeDataSource(forecast, conditions)}</AppText>
+        <FlexRow gap="tiny" style={{ flexShrink: 1 }}>
+          {isOffline && <IconGlyph name="cloud-offline-outline" size={16} />}
+          <AppText variant={isOffline ? 'captionStrong' : 'caption'}>
+            {isOffline ? 'Offline · updated' : 'Updated'} {datePrefix}
+            {formatTimeAt(curve, fetchedAtMs)}
+          </AppText>
+        </FlexRow>
       </FlexRow>
     </HeroHeader>
   );

@@ -16,7 +16,7 @@ function getSkyAppearance({ isEstimate, peakUv, clearSkyPeakUv, sunTimes }: DayO
     return { icon: 'moon-outline', note: 'Polar night' } as const;
   if (isEstimate) return { icon: 'sunny-outline', note: 'Clear-sky estimate' } as const;
   if (roundHalfUp(peakUv) === roundHalfUp(clearSkyPeakUv))
-    return { icon: 'sunny', note: 'Forecast' } as const;
+    return { icon: 'sunny', note: 'Mostly clear' } as const;
   const icon = peakUv < 0.65 * clearSkyPeakUv ? 'cloud' : 'partly-sunny';
   return { icon, note: `UV ${roundHalfUp(clearSkyPeakUv)} without cloud` } as const;
 }

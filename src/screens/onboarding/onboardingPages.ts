@@ -26,13 +26,13 @@ export const ONBOARDING_PAGES: readonly OnboardingPageContent[] = [
   {
     Artwork: SelfieArtwork,
     overline: 'Made for your skin',
-    headline: 'One selfie. A plan for your trip.',
+    headline: 'One selfie.\nA plan for your trip.',
     body: 'Three, five or seven days that follow the forecast, with minutes and SPF for your skin type.',
   },
   {
     Artwork: TimerArtwork,
     overline: 'At your own pace',
-    headline: 'Flip on time. Stop in time.',
+    headline: 'Flip on time.\nStop in time.',
     body: 'A timer guides each session, and the plan backs off as soon as your skin reddens.',
   },
   {

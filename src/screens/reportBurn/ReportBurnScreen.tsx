@@ -1,3 +1,45 @@
+import { useState } from 'react';
+
+import { ActionButton } from '../../components/ui/ActionButton';
+import { AppText } from '../../components/ui/AppText';
+import { FlexColumn } from '../../components/ui/Flex';
+import { ScreenFrame } from '../../components/ui/ScreenFrame';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { StateIllustration } from '../../components/ui/StateIllustration';
+import { SPACING } from '../../constants/metrics';
+import { BURN_REDNESS } from '../../state/checkIn/reportBurn';
+import { useRednessReport } from '../../state/checkIn/useRednessReport';
+import { useLocalDate } from '../../state/forecast/useLocalDate';
+import { useActivePlan } from '../../state/plan/useActivePlan';
+import { DoctorNotice } from '../checkIn/BurnAdvice';
+import { SkinReportResult } from '../checkIn/SkinReportResult';
+import { SorenessChoice } from '../checkIn/SorenessChoice';
+
 export function ReportBurnScreen() {
-  return null;
+  const localDate = useLocalDate();
+  const date = useActivePlan()?.today?.date ?? localDate;
+  const [redness, setRedness] = useState(BURN_REDNESS);
+  const { result, submitReport } = useRednessReport(date);
+  const header = <ScreenHeader kind="sheet" title="I’m burned" />;
+
+  if (result) return <SkinReportResult header={header} date={date} {...result} />;
+  return (
+    <ScreenFrame
+      header={header}
+      footer={<ActionButton label="Report the burn" onPress={() => submitReport(redness)} />}
+    >
+      <StateIllustration icon="flame-outline" />
+      <FlexColumn gap="small" style={{ marginBottom: SPACING.small }}>
+        <AppText role="heading" variant="title" align="center">
+          Get into the shade
+        </AppText>
+        <AppText color="secondaryText" align="center">
+          Reporting a burn stops sessions today and tomorrow, and shortens the ones after. It can’t
+          be undone.
+        </AppText>
+      </FlexColumn>
+      <SorenessChoice minRedness={BURN_REDNESS} redness={redness} onChange={setRedness} />
+      {redness > BURN_REDNESS && <DoctorNotice />}
+    </ScreenFrame>
+  );
 }

@@ -1,0 +1,128 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { SECOND_PLAN_DAY, submitCheckInPhoto } from '../../../test/helpers/checkInSteps';
+import {
+  renderApp,
+  type RenderAppOptions,
+  type RenderedApp,
+} from '../../../test/helpers/renderApp';
+import { DAY_MS } from '../../engine/time';
+
+function renderCheckIn(options: RenderAppOptions = {}) {
+  return renderApp({ ...SECOND_PLAN_DAY, route: '/check-in', ...options });
+}
+
+function listPhotoIds(app: RenderedApp) {
+  return app.services.photoStore.listPhotoIds(app.getAppState().account.store.getState().user!.id);
+}
+
+test('unchanged skin leaves the plan as it is', async () => {
+  await renderCheckIn();
+
+  await submitCheckInPhoto();
+
+  expect(await screen.findByText('Your plan stays as it is.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Evenness: 3 of 3, Even')).toBeOnTheScreen();
+});
+
+test('the new photo is kept on the phone and compared with the selfie', async () => {
+  const app = await renderCheckIn();
+
+  await submitCheckInPhoto();
+
+  expect(await screen.findByLabelText('Compare today’s photo with First selfie')).toBeOnTheScreen();
+  expect(await listPhotoIds(app)).toContain(
+    app.getAppState().records.getRecords('checkIn')[0]?.photoId,
+  );
+});
+
+test('without an earlier photo on the phone the new one is a baseline', async () => {
+  await renderCheckIn({ history: { ...SECOND_PLAN_DAY.history, hasPhotos: false } });
+
+  await submitCheckInPhoto();
+
+  expect(await screen.findByText(/This is your baseline/)).toBeOnTheScreen();
+});
+
+test('reported redness wins over a photo without any', async () => {
+  await renderCheckIn();
+
+  await submitCheckInPhoto(/^A little pink/);
+
+  expect(await screen.findByLabelText('Redness: 1 of 3, Slight')).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText(/^Today: was 15\s\+\s15\smin, now 12\s\+\s12\smin\. Held/),
+  ).toBeOnTheScreen();
+});
+
+test('a burn reported for the back does not make the next photo read red', async () => {
+  const app = await renderCheckIn();
+  await submitCheckInPhoto(/^Red or sore/);
+  await screen.findByText('Time to rest');
+  await app.setTime(app.services.clock.getTime() + 2 * DAY_MS);
+
+  await submitCheckInPhoto();
+
+  expect(await screen.findByLabelText('Redness: 0 of 3, None')).toBeOnTheScreen();
+});
+
+test('redness 3 says when to see a doctor', async () => {
+  await renderCheckIn();
+
+  await submitCheckInPhoto(/^Badly burned/);
+
+  expect(await screen.findByText('When to see a doctor')).toBeOnTheScreen();
+});
+
+test('a second visit on the same day shows the saved check-in', async () => {
+  const app = await renderCheckIn();
+  await submitCheckInPhoto();
+  await screen.findByText('No redness');
+
+  await app.restartApp('/check-in');
+
+  expect(await screen.findByText('You’ve checked in for today.')).toBeOnTheScreen();
+});
+
+test('a refused photo keeps nothing', async () => {
+  const app = await renderCheckIn({ photo: 'too-dark' });
+  const photoIdsBefore = await listPhotoIds(app);
+
+  await submitCheckInPhoto();
+
+  expect(await screen.findByRole('button', { name: 'Retake' })).toBeOnTheScreen();
+  expect(app.getAppState().records.getRecords('checkIn')).toEqual([]);
+  expect(await listPhotoIds(app)).toEqual(photoIdsBefore);
+});
+
+test('a photo without a face is not uploaded', async () => {
+  const app = await renderCheckIn({ photo: 'no-face' });
+
+  await submitCheckInPhoto();
+
+  expect(await screen.findByText('No face found')).toBeOnTheScreen();
+  expect(app.requests.map(({ path }) => path)).not.toContain('/checkins/analyze');
+});
+
+test('offline, redness can be reported without a photo', async () => {
+  const app = await renderCheckIn();
+  await app.setOffline(true);
+  await screen.findByText(/needs connection/);
+
+  fireEvent.press(screen.getByRole('radio', { name: /^Red or sore/ }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Report it without a photo' }));
+
+  expect(await screen.findByLabelText(/^Tomorrow: .* now Rest\./)).toBeOnTheScreen();
+});
+
+test('an expired subscription opens the Paywall', async () => {
+  const app = await renderCheckIn({ entitlement: 'expired' });
+
+  expect(app.getPathname()).toBe('/paywall');
+});
+
+test('without a running plan there is no check-in', async () => {
+  await renderCheckIn({ history: {} });
+
+  expect(await screen.findByText('No check-in today')).toBeOnTheScreen();
+});
