@@ -1,6 +1,6 @@
 import type { NotificationRequest } from '../../src/services/notifier/Notifier';
 import type { ApiFault, ApiRequest } from './apiMonitor';
-import type { DevMail } from './devApi';
+import type { DevMail, SyntheticRunOptions } from './devApi';
 import type { FakeBillingState } from './fakes/fakeBilling';
 import type { FakePosition } from './fakes/fakeLocation';
 import type { DeliveredNotification } from './fakes/fakeNotifier';
@@ -15,7 +15,7 @@ export interface DevControls {
   /** Null restores the phone's camera. */
   setPhoto: (photo: PhotoSource | null) => Promise<void>;
   setApiFault: (path: string, fault: ApiFault | null) => Promise<void>;
-  setForecastRun: (isLoaded: boolean) => Promise<void>;
+  setForecastRun: (isLoaded: boolean, sky?: SyntheticRunOptions) => Promise<void>;
 
   /** The clock functions move the app's and the server's clocks together, in one jump. */
   setTime: (instant: string) => Promise<void>;

@@ -59,7 +59,7 @@ export function createDevControls(dev: DevServices, runWhileStopped: RunWhileSto
     setOffline: (isOffline) => updateSettings({ isOffline }),
     setPhoto: (photo) => updateSettings({ photo }),
     setApiFault: async (path, fault) => apiMonitor.setFault(path, fault),
-    setForecastRun: (isLoaded) => devApi.setForecastRun(isLoaded).then(resumeApp),
+    setForecastRun: (isLoaded, sky) => devApi.setForecastRun(isLoaded, sky).then(resumeApp),
 
     setTime: (instant) => setClock(() => Date.parse(instant)),
     advanceTime: (durationMs) => setClock(() => clock.getTime() + durationMs),

@@ -9,6 +9,12 @@ export interface DevMail {
   text: string;
 }
 
+/** Days counted from today. Without either list, the run has its default cloudy days. */
+export interface SyntheticRunOptions {
+  cloudyDayOffsets?: number[];
+  overcastDayOffsets?: number[];
+}
+
 export type DevApi = ReturnType<typeof createDevApi>;
 
 /** The routes that only the dev server has. */
@@ -42,7 +48,7 @@ export function createDevApi({ apiBaseUrl, fetch }: Pick<Services, 'apiBaseUrl' 
       callRoute('PUT', 'clock', { now: toInstant(timeMs), rate }),
     /** Newest first. */
     getMail: () => callRoute<DevMail[]>('GET', 'mail'),
-    setForecastRun: (isLoaded: boolean) =>
-      isLoaded ? callRoute('PUT', 'forecast-run', {}) : callRoute('DELETE', 'forecast-run'),
+    setForecastRun: (isLoaded: boolean, sky: SyntheticRunOptions = {}) =>
+      isLoaded ? callRoute('PUT', 'forecast-run', sky) : callRoute('DELETE', 'forecast-run'),
   };
 }

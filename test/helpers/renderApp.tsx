@@ -2,14 +2,15 @@ import { render } from '@testing-library/react-native';
 import { ExpoRoot, router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
+import type { SyntheticRunOptions } from '../../dev/client/devApi';
 import { createSuspendableClock } from '../../dev/client/fakes/suspendableClock';
 import type { LaunchOptions } from '../../dev/client/launchOptions';
 import { AppProviders } from '../../src/AppProviders';
 import type { Services } from '../../src/services/Services';
 import { useAppState } from '../../src/state/AppStateContext';
 import type { AppState } from '../../src/state/createAppState';
-import { routeModules } from './jest/routeModules';
 import { createTestPhone, type TestPhone } from './jest/createTestPhone';
+import { routeModules } from './jest/routeModules';
 
 /** Real time in which the libraries' zero-delay timeouts run. */
 const IDLE_TIME_MS = 5;
@@ -35,14 +36,14 @@ function AppStateProbe({ onChange }: { onChange: (appState: AppState, pathname: 
 
 /** One process of the app. Once terminated, none of its timers fires. */
 function launchApp({ services: phoneServices }: TestPhone, route: string) {
-  const process = { isTerminated: false, appState: null as AppState | null, pathname: '' };
+  const instance = { isTerminated: false, appState: null as AppState | null, pathname: '' };
   const clock = createSuspendableClock(phoneServices.clock, phoneServices.appLifecycle);
   const services: Services = {
     ...phoneServices,
     clock: {
       getTime: clock.getTime,
       scheduleCallback: (timeMs, callback) =>
-        clock.scheduleCallback(timeMs, () => process.isTerminated || callback()),
+        clock.scheduleCallback(timeMs, () => instance.isTerminated || callback()),
     },
   };
 
@@ -50,14 +51,14 @@ function launchApp({ services: phoneServices }: TestPhone, route: string) {
     <AppProviders services={services}>
       <ExpoRoot context={routeModules} location={route} />
       <AppStateProbe
-        onChange={(appState, pathname) => void Object.assign(process, { appState, pathname })}
+        onChange={(appState, pathname) => void Object.assign(instance, { appState, pathname })}
       />
     </AppProviders>,
   );
-  return Object.assign(process, {
+  return Object.assign(instance, {
     terminate() {
-      if (!process.isTerminated) unmount();
-      process.isTerminated = true;
+      if (!instance.isTerminated) unmount();
+      instance.isTerminated = true;
     },
   });
 }
@@ -110,8 +111,8 @@ export async function renderApp({ route = '/', ...options }: RenderAppOptions = 
     waitForIdle,
     setApiFault: apiMonitor.setFault,
     setPhoto: phone.setPhoto,
-    setForecastRun: (isLoaded: boolean) =>
-      phone.updateServerClock().then(() => devApi.setForecastRun(isLoaded)),
+    setForecastRun: (isLoaded: boolean, sky?: SyntheticRunOptions) =>
+      phone.updateServerClock().then(() => devApi.setForecastRun(isLoaded, sky)),
     openRoute: withIdleWait((href: string) => router.navigate(href)),
     /** Fires every timer on the way; `setTime` jumps instead, which is faster over hours. */
     advanceTime: withIdleWait(services.clock.advanceTime),
