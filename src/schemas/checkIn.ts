@@ -8,6 +8,12 @@ const skinScoresSchema = z.object({
   redness: skinScoreSchema,
   evenness: skinScoreSchema,
   tanLevel: tanLevelSchema,
+  /**
+   * The photo's own redness and tan, unrounded. The app stores them and sends them back, so that
+   * changes of less than a level a day add up. A baseline photo has neither.
+   */
+  rednessIndex: z.number().min(-1).max(3).optional(),
+  tanIndex: z.number().min(-1).max(10).optional(),
 });
 
 export const checkInSchema = skinScoresSchema.extend({

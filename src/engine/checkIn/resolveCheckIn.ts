@@ -56,7 +56,7 @@ export function resolveCheckIn(
   const redness = Math.max(measured.redness, context.reportedRedness ?? 0);
   const dateRedness = Math.max(redness, getRednessByDate(previousCheckIns).get(date) ?? 0);
   const tanLevel = limitTanLevel(context, measured.tanLevel, dateRedness);
-  const scores = { redness, evenness: measured.evenness, tanLevel };
+  const scores = { ...measured, redness, tanLevel };
 
   const startDate = getContextStartDate(context);
   const reports = [...previousCheckIns, { ...scores, date }].map((checkIn): PlanReport => ({

@@ -1,15 +1,68 @@
 import type { CheckInContext, SkinScores } from '../../../../src/schemas/checkIn';
-import { clampValue } from '../statistics';
+import { calculateMean, clampValue } from '../statistics';
 import type { SkinChange } from './measureSkinChange';
 
+/** In CIELAB a*. */
+const ERYTHEMA_PER_LEVEL = 4;
+/** The index at which redness 1, 2 and 3 begin. The first is a just-visible burn, 2.4 in a*. */
+const REDNESS_THRESHOLDS = [0.6, 1.45, 2.6];
+/** The patchiness at which evenness falls to 2, 1 and 0. */
+const PATCHINESS_THRESHOLDS = [2.2, 3, 5];
+const PIGMENT_PER_LEVEL = 0.1;
+/** The tan level is the mean of this many photos. */
+const TAN_SMOOTHING_COUNT = 3;
+/** Below 0, so that noise cancels from photo to photo instead of accumulating upward. */
+const MIN_INDEX = -1;
+
+type EarlierScores = Omit<SkinScores, 'evenness'>;
+
+function countReached(thresholds: number[], value: number): number {
+  return thresholds.filter((threshold) => value >= threshold).length;
+}
+
+/** The profile selfie, then the check-ins before `context.date`, in date order. */
+function listEarlierScores({ profile, previousCheckIns, date }: CheckInContext) {
+  const selfie: EarlierScores = { redness: 0, tanLevel: profile.tanLevel };
+  const checkIns = previousCheckIns
+    .filter((checkIn) => checkIn.date < date)
+    .sort((left, right) => left.date.localeCompare(right.date));
+  return { series: [selfie, ...checkIns], latest: checkIns.at(-1) ?? selfie };
+}
+
+/** A stated level that differs from the latest one belongs to an older comparison photo. */
+function getPreviousIndex(
+  latestLevel: number,
+  latestIndex = latestLevel,
+  statedLevel = latestLevel,
+) {
+  return statedLevel === latestLevel ? latestIndex : statedLevel;
+}
+
+/** Adds `change` to the comparison photo's own scores. With no change the photo is a baseline. */
 export function scoreCheckIn(context: CheckInContext, change: SkinChange | null): SkinScores {
-  const latest = context.previousCheckIns.toSorted((a, b) => a.date.localeCompare(b.date)).at(-1);
-  const tanLevel = context.previousPhotoTanLevel ?? latest?.tanLevel ?? context.profile.tanLevel;
-  if (!change) return { redness: 0, evenness: 3, tanLevel };
-  const redness = context.previousPhotoRedness ?? latest?.redness ?? 0;
+  const { series, latest } = listEarlierScores(context);
+  if (!change) return { redness: 0, evenness: 3, tanLevel: latest.tanLevel };
+
+  const { previousPhotoRedness, previousPhotoTanLevel } = context;
+  const previousRedness = getPreviousIndex(
+    latest.redness,
+    latest.rednessIndex,
+    previousPhotoRedness,
+  );
+  const rednessChange = change.erythema / ERYTHEMA_PER_LEVEL;
+
+  const previousTan = getPreviousIndex(latest.tanLevel, latest.tanIndex, previousPhotoTanLevel);
+  const tanIndex = clampValue(previousTan + change.pigment / PIGMENT_PER_LEVEL, MIN_INDEX, 10);
+  const tanIndices = [...series.map((scores) => scores.tanIndex ?? scores.tanLevel), tanIndex];
+  const smoothedTanLevel = Math.round(calculateMean(tanIndices.slice(-TAN_SMOOTHING_COUNT)));
+
   return {
-    redness: clampValue(redness + Math.round(change.erythema / 4), 0, 3),
-    evenness: change.patchiness > 3 ? 1 : 3,
-    tanLevel: clampValue(tanLevel + Math.round(change.pigment / 0.2), 0, 10),
+    // A pale previous photo does not offset a rise since then.
+    redness: countReached(REDNESS_THRESHOLDS, Math.max(0, previousRedness) + rednessChange),
+    evenness: 3 - countReached(PATCHINESS_THRESHOLDS, change.patchiness),
+    // A tan fades over weeks, so within a plan a fall is noise.
+    tanLevel: Math.max(latest.tanLevel, smoothedTanLevel),
+    rednessIndex: clampValue(previousRedness + rednessChange, MIN_INDEX, 3),
+    tanIndex,
   };
 }
