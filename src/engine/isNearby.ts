@@ -3,7 +3,7 @@ import type { Coordinates } from '../schemas/common';
 /** About 28 km, the grid spacing of the finest forecast. */
 const NEARBY_DEGREES = 0.25;
 
-function calculateDegreesApart(from: Coordinates, to: Coordinates): number {
+export function calculateDegreesApart(from: Coordinates, to: Coordinates): number {
   const longitudeDifference = ((to.lon - from.lon + 540) % 360) - 180;
   return Math.hypot(to.lat - from.lat, longitudeDifference * Math.cos((from.lat * Math.PI) / 180));
 }

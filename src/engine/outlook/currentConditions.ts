@@ -10,6 +10,7 @@ import {
   getPointAt,
   interpolateValue,
   type UvCurve,
+  type UvField,
 } from '../uvCurve';
 import { getVerdict, isForecastStale, type Verdict } from './verdict';
 
@@ -30,10 +31,15 @@ export interface CurrentConditions {
   nextModerateTimeMs: number | null;
 }
 
-function findNextModerateTime(curve: UvCurve, nowMs: number): number | null {
+/** The next 5-minute mark at which `field` is UV 3 to 6. */
+export function findNextModerateTime(
+  curve: UvCurve,
+  nowMs: number,
+  field: UvField = 'uv',
+): number | null {
   const firstMarkMs = (Math.floor(nowMs / MARK_INTERVAL_MS) + 1) * MARK_INTERVAL_MS;
   for (let timeMs = firstMarkMs; timeMs <= getCurveEndTime(curve); timeMs += MARK_INTERVAL_MS) {
-    const uv = roundHalfUp(interpolateValue(curve, 'uv', timeMs));
+    const uv = roundHalfUp(interpolateValue(curve, field, timeMs));
     if (uv >= 3 && uv <= 6) return timeMs;
   }
   return null;
