@@ -46,9 +46,11 @@ export const activeSessionSchema = z.object({
   baseMinutes: z.int().min(1).max(30),
   spf: z.literal([15, 30, 50]),
   /** The forecast hours around the interval from `startedAt` to `sunsetAt`. */
-  hours: z.array(forecastHourSchema).min(1).max(32),
+  hours: z.array(forecastHourSchema).min(1).max(100),
   dayLimits: dayLimitsSchema,
   isFirstOfDay: z.boolean(),
+  /** The start of an earlier session, whose reapply interval this one continues. */
+  reapplyStartedAt: instantSchema.optional(),
   /** In time order. */
   events: z.array(sessionEventSchema),
   /** The latest session time observed. */
@@ -57,6 +59,14 @@ export const activeSessionSchema = z.object({
   clockOffsetMs: z.number().min(0),
 });
 
+/** The latest session on this phone. It outlives its end, because reapply alerts come from it. */
+export const storedSessionSchema = z.object({
+  session: activeSessionSchema,
+  isLogSaved: z.boolean(),
+  isSummarySeen: z.boolean(),
+});
+
+export type StoredSession = z.infer<typeof storedSessionSchema>;
 export type DayLimits = z.infer<typeof dayLimitsSchema>;
 export type SessionAction = z.infer<typeof sessionActionSchema>;
 export type SessionEvent = z.infer<typeof sessionEventSchema>;

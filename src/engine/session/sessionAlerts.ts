@@ -1,11 +1,10 @@
 import type { ActiveSession } from '../../schemas/activeSession';
-import { MINUTE_MS } from '../time';
 import type { SessionAlertKind } from './progress';
+import { listReapplyTimes } from './reapply';
 import { replaySession } from './replaySession';
 import { observeClock } from './sessionClock';
 
 export const SESSION_ALERT_ID_PREFIX = 'session:';
-const REAPPLY_INTERVAL_MS = 120 * MINUTE_MS;
 
 export interface SessionAlert {
   /** Contains `triggerTime`, so comparing ids is enough to reconcile scheduled notifications. */
@@ -13,18 +12,6 @@ export interface SessionAlert {
   kind: SessionAlertKind;
   /** On the phone's clock. */
   triggerTime: number;
-}
-
-function listReapplyTimes({ startedAt, sunsetAt, events }: ActiveSession): number[] {
-  const dismissal = events.find(({ type }) => type === 'dismissReapply');
-  const sunsetMs = Date.parse(sunsetAt);
-  const dismissalMs = dismissal ? Date.parse(dismissal.time) : Infinity;
-  const times: number[] = [];
-  let timeMs = Date.parse(startedAt) + REAPPLY_INTERVAL_MS;
-  for (; timeMs < sunsetMs && timeMs <= dismissalMs; timeMs += REAPPLY_INTERVAL_MS) {
-    times.push(timeMs);
-  }
-  return times;
 }
 
 /** Past and future alerts in time order, as they stand when the phone's clock reads `nowMs`. */

@@ -1,0 +1,75 @@
+import { useRouter } from 'expo-router';
+
+import { getCityName } from '../../../components/format/quantityFormat';
+import { FlexColumn } from '../../../components/ui/Flex';
+import { ListGroup } from '../../../components/ui/ListGroup';
+import { ListRow } from '../../../components/ui/ListRow';
+import { SkeletonBlock } from '../../../components/ui/SkeletonBlock';
+import { StateMessage } from '../../../components/ui/StateMessage';
+import type { PlaceSource } from '../../../engine/session/plausiblePlaces';
+import type { SessionPlaceState } from '../../../state/session/useSessionPlace';
+
+const SOURCE_NAMES: Record<PlaceSource, string> = {
+  phone: 'Where your phone last was',
+  chosenCity: 'The city you chose',
+  destination: 'Your plan’s destination',
+};
+
+/** What stands between the user and a known UV: loading, a question, or missing data. */
+export function PlacePrompt({ placeState }: { placeState: SessionPlaceState }) {
+  const router = useRouter();
+  const { place, isLoading, selectSource, refresh } = placeState;
+  const cityAction = { label: 'Choose a city', onPress: () => router.push('/city-search') };
+
+  if (isLoading) {
+    return (
+      <FlexColumn accessible role="progressbar" accessibilityLabel="Finding the UV where you are">
+        <SkeletonBlock height={260} />
+        <SkeletonBlock height={96} />
+        <SkeletonBlock height={96} />
+      </FlexColumn>
+    );
+  }
+  if (place.status === 'ambiguous') {
+    return (
+      <>
+        <StateMessage
+          icon="navigate-outline"
+          title="Where are you now?"
+          message="Your phone can’t tell at the moment."
+        />
+        <ListGroup>
+          {place.options.map(({ source, label }) => (
+            <ListRow
+              key={source}
+              icon="location-outline"
+              title={label}
+              subtitle={SOURCE_NAMES[source]}
+              onPress={() => selectSource(source)}
+            />
+          ))}
+        </ListGroup>
+      </>
+    );
+  }
+  if (place.status === 'noUvData' && place.place) {
+    const { label, source } = place.place;
+    return (
+      <StateMessage
+        icon="cloud-offline-outline"
+        title="No UV data yet"
+        message={`This phone has no current forecast for ${label ? getCityName(label) : 'where you are'}. Go online once to load it, and keep to the shade until then.`}
+        action={{ label: 'Try again', onPress: () => void refresh() }}
+        secondaryAction={source === 'chosenCity' ? cityAction : undefined}
+      />
+    );
+  }
+  return (
+    <StateMessage
+      icon="location-outline"
+      title="Sunpace needs a place"
+      message="Time in the sun depends on the UV where you are."
+      action={cityAction}
+    />
+  );
+}
