@@ -1,6 +1,5 @@
 import type { Forecast } from '../../schemas/forecast';
 import type { DayForecast, Plan, PlanForecast } from '../../schemas/plan';
-import { HOUR_MS } from '../time';
 import { createUvCurve } from '../uvCurve';
 import { calculateDayForecast, findDayCurve } from './dayForecast';
 import { getRampPercent } from './exposure';
@@ -33,21 +32,4 @@ export function createPlanForecast(input: CreatePlanForecastInput): PlanForecast
     days.push(calculateDayForecast(dayCurve, { plan, exposurePercent, earliestTime: nowMs }));
   }
   return { id: plan.id, fetchedAt: forecast.fetchedAt, days };
-}
-
-export interface PlanDayCurvePoint {
-  timeMs: number;
-  uv: number;
-  clearSkyUv: number;
-}
-
-/** The hourly UV that a date was planned on, from local midnight. Empty outside the plan. */
-export function getPlanDayCurve(planForecast: PlanForecast, date: string): PlanDayCurvePoint[] {
-  const day = planForecast.days.find((candidate) => candidate.date === date);
-  if (!day) return [];
-  return day.uv.map((uv, hourIndex) => ({
-    timeMs: Date.parse(day.startsAt) + hourIndex * HOUR_MS,
-    uv,
-    clearSkyUv: day.clearSkyUv[hourIndex] ?? uv,
-  }));
 }

@@ -1,5 +1,7 @@
+import type { CheckIn } from '../../schemas/checkIn';
 import type { Forecast } from '../../schemas/forecast';
 import type { CreatePlanRequest } from '../../schemas/plan';
+import type { SkinProfile } from '../../schemas/skin';
 import { addDaysToDate, countDaysBetween } from '../time';
 import { createUvCurve, getLocalDateAt } from '../uvCurve';
 import { createDayMarks, findDayCurve, getDayPeakUv } from './dayForecast';
@@ -7,7 +9,7 @@ import { getPlanDates } from './planCalendar';
 import { findWindowRuns } from './windowRuns';
 
 export const MAX_START_OFFSET_DAYS = 7;
-const MAX_TARGET_SHADE = 10;
+export const MAX_TARGET_SHADE = 10;
 
 export interface StartDateOption {
   date: string;
@@ -35,6 +37,15 @@ export function getDefaultStartDate(forecast: Forecast, nowMs: number): string {
   const [todayOption] = getStartDateOptions(forecast, nowMs);
   const today = getLocalDateAt(createUvCurve(forecast.hours), nowMs);
   return todayOption?.hasWindow ? today : addDaysToDate(today, 1);
+}
+
+/** The level of the latest measurement: the profile, or a check-in after it. */
+export function getLatestTanLevel(profile: SkinProfile, checkIns: readonly CheckIn[]): number {
+  return checkIns.reduce<SkinProfile | CheckIn>(
+    (latest, checkIn) =>
+      Date.parse(checkIn.createdAt) > Date.parse(latest.createdAt) ? checkIn : latest,
+    profile,
+  ).tanLevel;
 }
 
 /** The lightest target above `tanLevel`, or null when there is no darker shade. */

@@ -3,6 +3,7 @@ import { countEndedDays } from '../../engine/plan/planCalendar';
 import { getReplacementDate, removeReplacedDays } from '../../engine/plan/replacedPlans';
 import type { Plan, PlanDay, PlanForecast } from '../../schemas/plan';
 import type { RecordStore } from '../records/createRecordStore';
+import { getDoseRecords } from '../session/getDoseRecords';
 import { createKeyedMemo } from './createKeyedMemo';
 
 const NO_DAYS: PlanDay[] = [];
@@ -14,21 +15,20 @@ export function findPlanForecast(records: RecordStore, planId: string): PlanFore
 }
 
 /** The records besides the plan and its forecast that `derivePlanDays` reads. */
-export function getAdjustmentRecords(records: RecordStore) {
-  return {
-    skinReports: records.getRecords('skinReport'),
-    restDays: records.getRecords('restDay'),
-    sessionLogs: records.getRecords('sessionLog'),
-    exposureLogs: records.getRecords('exposureLog'),
-  };
+function getAdjustmentRecords(records: RecordStore) {
+  return { ...getDoseRecords(records), restDays: records.getRecords('restDay') };
 }
 
 /**
  * The days of `plan` at `nowMs`; of an abandoned plan, those before it was replaced. The array is
  * replaced only when a record changes or a day ends.
  */
-export function getPlanDays(records: RecordStore, plan: Plan, nowMs: number): PlanDay[] {
-  const planForecast = findPlanForecast(records, plan.id);
+export function getPlanDays(
+  records: RecordStore,
+  plan: Plan,
+  nowMs: number,
+  planForecast = findPlanForecast(records, plan.id),
+): PlanDay[] {
   if (!planForecast) return NO_DAYS;
   const adjustmentRecords = getAdjustmentRecords(records);
   const replacementDate = getReplacementDate(plan, planForecast, records.getRecords('plan'));

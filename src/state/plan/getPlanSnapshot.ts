@@ -1,4 +1,4 @@
-import { getPlanLocalDate, getPlanStatus } from '../../engine/plan/planCalendar';
+import { findTodayPlanDay, getPlanLocalDate, getPlanStatus } from '../../engine/plan/planCalendar';
 import type { Plan, PlanDay, PlanForecast } from '../../schemas/plan';
 import type { RecordStore } from '../records/createRecordStore';
 import { createKeyedMemo } from './createKeyedMemo';
@@ -24,14 +24,14 @@ export function getPlanSnapshot(
   records: RecordStore,
   plan: Plan,
   nowMs: number,
+  planForecast = findPlanForecast(records, plan.id),
 ): PlanSnapshot | null {
-  const planForecast = findPlanForecast(records, plan.id);
   if (!planForecast) return null;
-  const planDays = getPlanDays(records, plan, nowMs);
+  const planDays = getPlanDays(records, plan, nowMs, planForecast);
   const todayDate = getPlanLocalDate(planForecast, nowMs);
   return memoizeSnapshot(plan, [planDays, todayDate], () => {
     const status = getPlanStatus(plan, planForecast, nowMs);
-    const today = status === 'active' ? planDays.find(({ date }) => date === todayDate) : null;
-    return { plan, planForecast, planDays, status, todayDate, today: today ?? null };
+    const today = status === 'active' ? findTodayPlanDay(planDays, planForecast, nowMs) : null;
+    return { plan, planForecast, planDays, status, todayDate, today };
   });
 }
