@@ -1,0 +1,47 @@
+import { SKIN_TYPE_NUMERALS } from '../../components/format/quantityFormat';
+import { SkinTypeScale } from '../../components/skin/SkinTypeScale';
+import { SKIN_TYPES } from '../../components/skin/skinTypeText';
+import { StepSlider } from '../../components/skin/StepSlider';
+import { AppText } from '../../components/ui/AppText';
+import { NoticeBanner } from '../../components/ui/NoticeBanner';
+import { SurfaceCard } from '../../components/ui/SurfaceCard';
+import { type Fitzpatrick, fitzpatrickSchema } from '../../schemas/skin';
+
+interface TypeAdjustmentCardProps {
+  analyzedType: Fitzpatrick;
+  selectedType: Fitzpatrick;
+  onChange: (fitzpatrick: Fitzpatrick) => void;
+}
+
+/** The six-swatch scale, and the slider that moves the analysed type by one step either way. */
+export function TypeAdjustmentCard({
+  analyzedType,
+  selectedType,
+  onChange,
+}: TypeAdjustmentCardProps) {
+  return (
+    <SurfaceCard>
+      <SkinTypeScale fitzpatrick={selectedType} />
+      <StepSlider
+        accessibilityLabel="Adjust skin type"
+        valueText={`Type ${selectedType}`}
+        value={selectedType}
+        range={[Math.max(1, analyzedType - 1), Math.min(SKIN_TYPES.length, analyzedType + 1)]}
+        endLabels={['Lighter', 'Darker']}
+        onChange={(value) => onChange(fitzpatrickSchema.parse(value))}
+      />
+      {selectedType > analyzedType ? (
+        <NoticeBanner
+          tone="warning"
+          message={`A darker type lengthens your sessions. The photo read type ${SKIN_TYPE_NUMERALS[analyzedType]}, so only choose this if you’re sure.`}
+        />
+      ) : (
+        <AppText variant="caption" color="secondaryText" aria-live="polite">
+          {selectedType < analyzedType
+            ? `The photo read type ${SKIN_TYPE_NUMERALS[analyzedType]}. A lighter type is the more careful choice.`
+            : 'A photo can’t tell how you burn. If you burn more easily than this, or have a tan now, slide one step lighter.'}
+        </AppText>
+      )}
+    </SurfaceCard>
+  );
+}
