@@ -4,14 +4,13 @@
  */
 import { writeFileSync } from 'node:fs';
 
+import { isAntarctic, stretchAntarctica } from '../src/forecast/climate/antarctica';
 import { correctForElevation } from '../src/forecast/climate/lapseRate';
 import { fitSeasonalField } from './climate/fitSeasonalField';
 import { readOzoneCells, readTemperatureCells } from './climate/referenceData';
 
 const OUTPUT_URL = new URL('../src/forecast/climate/climate.generated.json', import.meta.url);
-const SEA_WEIGHT = 0.25;
-/** No city gives an elevation south of here, so the fit keeps the ice sheet's own temperature. */
-const ANTARCTIC_LATITUDE = -60;
+const SEA_WEIGHT = 0.15;
 
 const [dataDirectory] = process.argv.slice(2);
 if (dataDirectory === undefined) {
@@ -29,13 +28,20 @@ const ozoneSamples = readOzoneCells(dataDirectory).map((cell) => ({
 
 const temperatureCells = readTemperatureCells(dataDirectory).map((cell) => ({
   ...cell,
-  weight: getAreaWeight(cell.lat) * (cell.elevationM > 0 ? 1 : SEA_WEIGHT),
+  weight: cell.elevationM > 0 ? 1 : SEA_WEIGHT,
 }));
-const maximumSamples = temperatureCells.map((cell) => ({
-  ...cell,
-  monthlyValues: cell.monthlyMaximumC.map((tempC) =>
-    cell.lat < ANTARCTIC_LATITUDE ? tempC : correctForElevation(tempC, cell.elevationM, 0),
-  ),
+const maximumSamples = temperatureCells
+  .filter((cell) => !isAntarctic(cell))
+  .map((cell) => ({
+    ...cell,
+    monthlyValues: cell.monthlyMaximumC.map((tempC) =>
+      correctForElevation(tempC, cell.elevationM, 0),
+    ),
+  }));
+const antarcticSamples = temperatureCells.filter(isAntarctic).map((cell) => ({
+  ...stretchAntarctica(cell),
+  monthlyValues: cell.monthlyMaximumC,
+  weight: 1,
 }));
 const amplitudeSamples = temperatureCells.map((cell) => ({
   ...cell,
@@ -49,7 +55,8 @@ const climate = {
       'Fitted to NCEP-NCAR Reanalysis 1, 1991-2020, provided by the NOAA Physical Sciences Laboratory, Boulder, Colorado, USA (public domain).',
   },
   ozoneDu: fitSeasonalField(ozoneSamples, [6, 4, 4, 3, 3]),
-  seaLevelMaximumC: fitSeasonalField(maximumSamples, [14, 11, 8, 4, 4]),
+  seaLevelMaximumC: fitSeasonalField(maximumSamples, [14, 11, 7, 4, 4]),
+  antarcticMaximumC: fitSeasonalField(antarcticSamples, [8, 3, 2, 2, 1]),
   diurnalAmplitudeC: fitSeasonalField(amplitudeSamples, [9, 3]),
 };
 writeFileSync(OUTPUT_URL, `${JSON.stringify(climate)}\n`);

@@ -54,7 +54,8 @@ function groupByRegion(places: SourcePlace[]): RegionRecord[] {
     const regionName = regionNameByCode.get(code) ?? '';
     const region = regions.get(code) ?? { countryCode, regionCode, regionName, places: [] };
     regions.set(code, region);
-    const nationalName = `${countryCode}.${place.name}`;
+    const nameKey = toSearchKey(place.name);
+    const aliasKeys = selectAliasKeys(place);
     region.places.push([
       place.name,
       Number(place.lat.toFixed(2)),
@@ -62,10 +63,11 @@ function groupByRegion(places: SourcePlace[]): RegionRecord[] {
       Math.round(place.elevationM / 10) * 10,
       Number(place.population.toPrecision(2)),
       place.kind,
-      usedNames.has(nationalName),
-      selectAliasKeys(place),
+      usedNames.has(`${countryCode}.${nameKey}`),
+      aliasKeys,
     ]);
-    if (place.kind !== 'destination') usedNames.add(nationalName);
+    if (place.kind === 'destination') continue;
+    for (const key of [nameKey, ...aliasKeys]) usedNames.add(`${countryCode}.${key}`);
   }
   return [...regions]
     .sort(([left], [right]) => left.localeCompare(right))

@@ -13,6 +13,7 @@ const DESTINATIONS_BY_COUNTRY: Record<string, string> = {
     Great Barrier Reef -16.92 145.77; Rottnest Island -32.00 115.54; Noosa -26.39 153.09;
     Kangaroo Island -35.66 137.64; Sunshine Coast -26.66 153.10; Phillip Island -38.45 145.24`,
   BG: 'Sunny Beach 42.69 27.71; Golden Sands 43.28 28.04',
+  BL: 'St Barts/St Barths 17.90 -62.85',
   BQ: 'Bonaire 12.15 -68.27',
   BR: `Copacabana -22.97 -43.18; Ipanema -22.99 -43.20; Búzios -22.75 -41.88;
     Ilha Grande -23.14 -44.17; Porto de Galinhas -8.50 -35.00`,
@@ -37,7 +38,7 @@ const DESTINATIONS_BY_COUNTRY: Record<string, string> = {
     Costa del Sol 36.51 -4.89; Costa Brava 41.70 2.85; Costa Blanca 38.54 -0.13;
     Costa Dorada/Costa Daurada 41.08 1.14; Costa de la Luz 36.28 -6.09; Costa Adeje 28.09 -16.74;
     Magaluf 39.51 2.54`,
-  FJ: 'Denarau -17.77 177.38; Viti Levu -17.80 177.42',
+  FJ: 'Denarau -17.77 177.38; Fiji/Viti Levu -17.80 177.42',
   FR: `French Riviera/Côte d'Azur 43.70 7.27; Corsica/Corse 41.92 8.74; Provence 43.53 5.45;
     Île de Ré 46.20 -1.37; Île d'Oléron 45.94 -1.31`,
   GB: `Cornwall 50.42 -5.07; Devon 50.46 -3.53; Dorset 50.61 -2.46; Isle of Wight 50.70 -1.29;
@@ -67,7 +68,7 @@ const DESTINATIONS_BY_COUNTRY: Record<string, string> = {
   KH: 'Koh Rong 10.67 103.27',
   KR: 'Jeju 33.51 126.52',
   KY: 'Grand Cayman/Seven Mile Beach 19.33 -81.38',
-  MT: 'Gozo 36.04 14.24',
+  MT: 'Malta 35.90 14.51; Gozo 36.04 14.24',
   MX: `Riviera Maya 20.63 -87.08; Los Cabos/Cabo 22.89 -109.91; Cozumel 20.51 -86.95;
     Holbox/Isla Holbox 21.52 -87.38; Riviera Nayarit 20.70 -105.29; Huatulco 15.77 -96.13`,
   MY: 'Langkawi 6.29 99.73; Penang 5.41 100.34; Perhentian Islands 5.91 102.73',
@@ -80,7 +81,6 @@ const DESTINATIONS_BY_COUNTRY: Record<string, string> = {
   SC: 'Mahé -4.62 55.45; Praslin -4.33 55.75',
   SE: 'Gotland 57.64 18.30; Öland 56.88 16.66',
   SX: 'Saint Maarten/Sint Maarten 18.03 -63.05',
-  BL: 'St Barts/St Barths 17.90 -62.85',
   TC: 'Providenciales/Grace Bay 21.79 -72.20',
   TH: `Phuket 7.89 98.40; Koh Samui 9.53 100.06; Koh Phangan/Ko Pha Ngan 9.71 100.00;
     Koh Tao 10.10 99.83; Koh Phi Phi/Phi Phi Islands 7.74 98.77; Koh Lanta 7.62 99.03;

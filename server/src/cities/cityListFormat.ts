@@ -13,7 +13,7 @@ export type PlaceRecord = [
   elevationM: number,
   population: number,
   kind: PlaceKind,
-  /** Whether a more populous place in the same country has the same name. */
+  /** Whether a more populous place in the same country goes by this name. */
   hasNamesake: boolean,
   /** Alternate names as search keys. */
   aliasKeys: string[],

@@ -34,7 +34,8 @@ function readPlaces(): Place[] {
   );
   const countryNames = new Intl.DisplayNames('en', { type: 'region' });
   return regions.flatMap(({ places: records, ...codes }) => {
-    const region = { ...codes, countryName: countryNames.of(codes.countryCode) ?? '' };
+    const countryName = countryNames.of(codes.countryCode)?.replace(' SAR China', '') ?? '';
+    const region = { ...codes, countryName };
     return records.map(([name, lat, lon, elevationM, population, kind, hasNamesake, aliasKeys]) => {
       return { name, lat, lon, elevationM, population, kind, hasNamesake, aliasKeys, region };
     });

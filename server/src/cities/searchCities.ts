@@ -32,8 +32,11 @@ function toMatch(entry: IndexEntry, nameKey: string): Match {
 }
 
 function matchPrefix(nameKey: string): Match[] {
-  return getIndexBucket(nameKey)
-    .filter(({ key }) => key.startsWith(nameKey))
+  const entries = getIndexBucket(nameKey).filter(({ key }) => key.startsWith(nameKey));
+  // Beside a place of exactly this name, the start of some foreign alias is only noise.
+  const hasExactName = entries.some(({ key, kind }) => kind === 'name' && key === nameKey);
+  return entries
+    .filter(({ key, kind }) => !hasExactName || kind !== 'alias' || key === nameKey)
     .map((entry) => toMatch(entry, nameKey));
 }
 

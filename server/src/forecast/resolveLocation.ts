@@ -21,7 +21,7 @@ const OCEAN_ZONE_PREFIX = 'Etc/';
 setCache({ store: new LRUCache<string, object>({ max: 200 }) });
 
 function findTimeZone({ lat, lon }: Coordinates): string {
-  // All zones meet at the North Pole. Where two are in use, the first is the official one.
+  // All zones meet at the North Pole.
   return lat === 90 ? 'Etc/GMT' : (findTimeZones(lat, lon)[0] ?? 'Etc/GMT');
 }
 

@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS } from '../../../../src/engine/time';
 import type { Coordinates } from '../../../../src/schemas/common';
+import { isAntarctic, stretchAntarctica } from './antarctica';
 import climate from './climate.generated.json' with { type: 'json' };
 import { createSeasonalCurve, getYearFraction, type SeasonalField } from './harmonics';
 import { correctForElevation } from './lapseRate';
@@ -38,14 +39,16 @@ function createDailyCurve(field: SeasonalField, coordinates: Coordinates) {
 
 /** Typical ozone and temperature at a point, from the fields that fitClimate.ts writes. */
 export function createLocalClimate(coordinates: Coordinates, elevationM: number): LocalClimate {
-  const getSeaLevelMaximumC = createDailyCurve(climate.seaLevelMaximumC, coordinates);
+  const getMaximumC = isAntarctic(coordinates)
+    ? createDailyCurve(climate.antarcticMaximumC, stretchAntarctica(coordinates))
+    : createDailyCurve(climate.seaLevelMaximumC, coordinates);
   const getAmplitudeC = createDailyCurve(climate.diurnalAmplitudeC, coordinates);
   return {
     getOzoneDu: createDailyCurve(climate.ozoneDu, coordinates),
     getTempC(timeMs) {
       const solarHour = (timeMs / HOUR_MS + coordinates.lon / 15) % 24;
       const rangeC = 2 * Math.max(0, getAmplitudeC(timeMs));
-      const tempC = getSeaLevelMaximumC(timeMs) - rangeC * calculateCoolingFraction(solarHour);
+      const tempC = getMaximumC(timeMs) - rangeC * calculateCoolingFraction(solarHour);
       return correctForElevation(tempC, 0, elevationM);
     },
   };

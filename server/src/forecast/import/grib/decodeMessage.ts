@@ -15,6 +15,8 @@ export interface DecodedMessage {
 }
 
 const DEGREE_TOLERANCE = 0.01;
+/** Raw floats. Naming a projection spares GDAL a search for the one in the message. */
+const TRANSLATE_OPTIONS = ['-of', 'ENVI', '-ot', 'Float32', '-a_srs', 'EPSG:4326'];
 
 const rasterInfoSchema = z.object({
   size: z.tuple([z.number(), z.number()]),
@@ -29,6 +31,7 @@ function loadGdal() {
   const assetDirectory = path.dirname(createRequire(import.meta.url).resolve('gdal3.js'));
   return initGdalJs({
     path: path.relative(process.cwd(), assetDirectory),
+    dest: tmpdir(),
     logHandler: () => undefined,
     errorHandler: (text) => gdalErrors.push(text),
   });
@@ -56,8 +59,10 @@ async function readRaster(gdal: Gdal, filePath: string) {
   try {
     const [dataset] = (await gdal.open(filePath)).datasets;
     if (!dataset) throw new Error('no dataset');
+    // A new name each time: GDAL takes far longer to replace a raster than to decode one.
+    const outputName = `${path.basename(path.dirname(filePath))}/values`;
     const output = await gdal
-      .gdal_translate(dataset, ['-of', 'ENVI', '-ot', 'Float32'])
+      .gdal_translate(dataset, TRANSLATE_OPTIONS, outputName)
       .finally(() => gdal.close(dataset));
     const { buffer } = await gdal.getFileBytes(output);
     return { info: rasterInfoSchema.parse(dataset.info), values: new Float32Array(buffer) };
