@@ -1,4 +1,5 @@
 import type { City, Coordinates } from '../../schemas/common';
+import { calculateDegreesApart } from '../isNearby';
 
 /** About 110 km: a day trip from a city, or the far side of an island. */
 const REGION_DEGREES = 1;
@@ -21,9 +22,7 @@ export interface PlaceEvidence {
 }
 
 export function isSameRegion(from: Coordinates, to: Coordinates): boolean {
-  const longitudeDifference = ((to.lon - from.lon + 540) % 360) - 180;
-  const eastDegrees = longitudeDifference * Math.cos((from.lat * Math.PI) / 180);
-  return Math.hypot(to.lat - from.lat, eastDegrees) <= REGION_DEGREES;
+  return calculateDegreesApart(from, to) <= REGION_DEGREES;
 }
 
 /** Every place whose UV must be allowed for. Only a current position rules out the destination. */

@@ -27,6 +27,16 @@ describe('deviceClock.scheduleCallback', () => {
     expect(callback).toHaveBeenCalledTimes(1);
   });
 
+  it('fires when the system time is set back', () => {
+    const callback = vi.fn();
+    deviceClock.scheduleCallback(MINUTE_MS, callback);
+
+    vi.setSystemTime(-HOUR_MS);
+    vi.advanceTimersByTime(MINUTE_MS);
+
+    expect(callback).toHaveBeenCalledTimes(1);
+  });
+
   it('can be cancelled after its first timeout has elapsed', () => {
     const callback = vi.fn();
     const cancelTimer = deviceClock.scheduleCallback(HOUR_MS, callback);

@@ -11,9 +11,11 @@ export const deviceClock: Clock = {
   getTime: () => Date.now(),
   scheduleCallback(timeMs, callback) {
     function startTimeout() {
-      const delayMs = Math.min(Math.max(timeMs - Date.now(), 0), MAX_TIMEOUT_MS);
+      const startMs = Date.now();
+      const delayMs = Math.min(Math.max(timeMs - startMs, 0), MAX_TIMEOUT_MS);
       return setTimeout(() => {
-        if (Date.now() >= timeMs) callback();
+        // If the system time was set back, waiting for `timeMs` would freeze a running timer.
+        if (Date.now() >= timeMs || Date.now() < startMs) callback();
         else timeout = startTimeout();
       }, delayMs);
     }

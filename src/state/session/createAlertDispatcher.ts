@@ -4,6 +4,7 @@ import {
   SESSION_ALERT_ID_PREFIX,
   type SessionAlert,
 } from '../../engine/session/sessionAlerts';
+import { observeClock } from '../../engine/session/sessionClock';
 import { getSessionTimeline } from '../../engine/session/sessionState';
 import { SECOND_MS } from '../../engine/time';
 import type { ActiveSession } from '../../schemas/activeSession';
@@ -74,7 +75,10 @@ export function createAlertDispatcher(
     /** Drops the cues up to `nowMs`, which fell due while the app could not play them. */
     skipDueCues(session: ActiveSession | null, nowMs: number) {
       sinceMs = nowMs;
-      if (session) takeDueCues(session, nowMs);
+      // A clock that moved back ends exposure at this instant, and no notification has said so.
+      if (session && observeClock(session, nowMs).clockOffsetMs === session.clockOffsetMs) {
+        takeDueCues(session, nowMs);
+      }
     },
     /** Makes the next dispatch schedule again whatever the phone refused or dropped. */
     invalidateRequests() {

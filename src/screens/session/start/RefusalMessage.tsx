@@ -5,7 +5,7 @@ import type { IconName } from '../../../components/ui/IconGlyph';
 import { ListGroup } from '../../../components/ui/ListGroup';
 import { ListRow } from '../../../components/ui/ListRow';
 import { StateMessage } from '../../../components/ui/StateMessage';
-import { findNextModerateSun } from '../../../engine/session/nextModerateSun';
+import { findNextModerateTime } from '../../../engine/outlook/currentConditions';
 import type { ResolvedPlace } from '../../../engine/session/sessionPlace';
 import type { SessionRefusal } from '../../../engine/session/sessionStart';
 import { createUvCurve, getLocalDateAt } from '../../../engine/uvCurve';
@@ -72,7 +72,7 @@ export function RefusalMessage({ refusal, place, nowMs }: RefusalMessageProps) {
   const { formatTimeAt } = useFormatter();
   const { showsNextTime, ...text } = REFUSAL_TEXTS[refusal];
   const curve = createUvCurve(place.forecast.hours);
-  const nextTimeMs = showsNextTime ? findNextModerateSun(curve, nowMs) : null;
+  const nextTimeMs = showsNextTime ? findNextModerateTime(curve, nowMs, 'clearSkyUv') : null;
   const formatDayAt = (timeMs: number) =>
     formatRelativeDate(getLocalDateAt(curve, timeMs), getLocalDateAt(curve, nowMs));
   return (

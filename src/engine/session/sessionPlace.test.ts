@@ -1,0 +1,123 @@
+import { describe, expect, it } from 'vitest';
+
+import { SESSION_START_MS } from '../../../test/helpers/buildActiveSession';
+import { buildForecast, createBellUv, createConstantUv } from '../../../test/helpers/buildForecast';
+import { createPlanScenario } from '../../../test/helpers/createPlanScenario';
+import { DAY_MS, MINUTE_MS } from '../time';
+import { createUvCurve, interpolateValue } from '../uvCurve';
+import { convertPlanForecast, mergeStrongestUv, type PlaceForecast } from './placeForecast';
+import { resolveSessionPlace, type SessionPlaceInput } from './sessionPlace';
+
+const HOME = { label: 'London', lat: 51.51, lon: -0.13 };
+const BEACH = { label: 'Agadir', lat: 30.42, lon: -9.6 };
+const HOME_FORECAST = buildForecast({ ...HOME, uv: createConstantUv(3) });
+const BEACH_FORECAST = buildForecast({ ...BEACH, uv: createConstantUv(9) });
+
+function getUv({ hours }: Pick<PlaceForecast, 'hours'>, timeMs = SESSION_START_MS) {
+  return interpolateValue(createUvCurve(hours), 'clearSkyUv', timeMs);
+}
+
+function resolvePlace(overrides: Partial<SessionPlaceInput>) {
+  const place = resolveSessionPlace({
+    nowMs: SESSION_START_MS,
+    phonePosition: null,
+    isPhonePositionCurrent: true,
+    chosenCity: null,
+    destination: null,
+    forecasts: [HOME_FORECAST, BEACH_FORECAST],
+    selectedSource: null,
+    ...overrides,
+  });
+  return place.status === 'resolved' ? { ...place, uv: getUv(place.forecast) } : place;
+}
+
+describe('with a current position', () => {
+  it('uses the destination when the chosen city is still home', () => {
+    expect(
+      resolvePlace({ phonePosition: BEACH, chosenCity: HOME, destination: BEACH }),
+    ).toMatchObject({ label: 'Agadir', uv: 9, isAtDestination: true, strongerPlace: null });
+  });
+
+  it('does not count home toward a plan for elsewhere', () => {
+    expect(resolvePlace({ phonePosition: HOME, destination: BEACH })).toMatchObject({
+      label: 'London',
+      uv: 3,
+      isAtDestination: false,
+    });
+  });
+
+  it('allows for a sunnier chosen city and names it', () => {
+    expect(resolvePlace({ phonePosition: HOME, chosenCity: BEACH })).toMatchObject({
+      label: 'London',
+      uv: 9,
+      strongerPlace: { source: 'chosenCity', label: 'Agadir' },
+    });
+  });
+
+  it('counts a beach 60 km from the destination, offline too', () => {
+    const phonePosition = { lat: BEACH.lat + 0.55, lon: BEACH.lon };
+    expect(resolvePlace({ phonePosition, destination: BEACH })).toMatchObject({
+      uv: 9,
+      isAtDestination: true,
+    });
+  });
+
+  it('never falls back on the forecast of home', () => {
+    expect(
+      resolvePlace({ phonePosition: BEACH, chosenCity: HOME, forecasts: [HOME_FORECAST] }),
+    ).toMatchObject({ status: 'noUvData', place: { source: 'phone' } });
+  });
+
+  it('has no UV data once the forecast has run out', () => {
+    expect(
+      resolvePlace({ phonePosition: HOME, nowMs: SESSION_START_MS + 20 * DAY_MS }),
+    ).toMatchObject({ status: 'noUvData' });
+  });
+});
+
+describe('with a position from before a flight', () => {
+  const evidence = { phonePosition: HOME, isPhonePositionCurrent: false, destination: BEACH };
+
+  it('asks where the user is', () => {
+    expect(resolvePlace(evidence)).toEqual({
+      status: 'ambiguous',
+      options: [
+        { source: 'phone', label: 'London' },
+        { source: 'destination', label: 'Agadir' },
+      ],
+    });
+  });
+
+  it.each([
+    ['phone', false],
+    ['destination', true],
+  ] as const)('keeps the stronger UV for the answer %s', (selectedSource, isAtDestination) => {
+    expect(resolvePlace({ ...evidence, selectedSource })).toMatchObject({ uv: 9, isAtDestination });
+  });
+});
+
+it('does not ask when the chosen city is the destination', () => {
+  expect(resolvePlace({ chosenCity: BEACH, destination: BEACH })).toMatchObject({
+    isAtDestination: true,
+  });
+});
+
+it('reports that no place is known', () => {
+  expect(resolvePlace({})).toEqual({ status: 'noUvData', place: null });
+});
+
+it('is never below a forecast whose hours fall on the half hour', () => {
+  const shiftedForecast = buildForecast({ utcOffsetMinutes: 90, uv: createBellUv(10) });
+  const merged = mergeStrongestUv(HOME_FORECAST, [shiftedForecast]);
+  for (let minute = -240; minute <= 480; minute += 10) {
+    const timeMs = SESSION_START_MS + minute * MINUTE_MS;
+    expect(getUv(merged, timeMs)).toBeGreaterThanOrEqual(getUv(shiftedForecast, timeMs) - 1e-9);
+  }
+});
+
+it('restores the UV and the offset of the destination from a plan', () => {
+  const forecast = buildForecast({ utcOffsetMinutes: -300, uv: createBellUv(6) });
+  const { hours } = convertPlanForecast(createPlanScenario({ forecast }).records.planForecast);
+  const { time, utcOffsetMinutes, clearSkyUv } = forecast.hours[12]!;
+  expect(hours[12]).toMatchObject({ time, utcOffsetMinutes, clearSkyUv });
+});
