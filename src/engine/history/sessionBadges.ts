@@ -5,7 +5,7 @@ import type { Streak } from './streak';
 
 const MINUTES_PER_DAY = 24 * 60;
 const EARLY_BIRD_END_MINUTE = 9 * 60;
-const STREAK_TARGET_DAYS = 7;
+export const STREAK_TARGET_DAYS = 7;
 
 /** Progress of the running sum of `field` toward `target` units of size `unitSize`. */
 function accumulateField(

@@ -1,13 +1,14 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
 import {
+  buildExposureLog,
   buildHistoryCheckIn,
   buildHistoryPlanDay,
   buildHistoryRecords,
   buildSessionLog,
   getTestDate,
 } from '../../../test/helpers/buildHistoryRecords';
-import { getWeekStartDate, summarizeWeek } from './weekSummary';
+import { getWeekStartDate, listWeekStartDates, summarizeWeek } from './weekSummary';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -28,10 +29,10 @@ describe('summarizeWeek', () => {
       ...[-1, 0, 6, 7].map((dayIndex) => buildSessionLog(getTestDate(dayIndex))),
       buildSessionLog(getTestDate(0), { frontSec: 190, backSec: 0, spfApplied: false }),
     ],
-    planDays: [buildHistoryPlanDay(1, { status: 'rest' })],
+    planDays: [buildHistoryPlanDay(1, { status: 'rest' }), buildHistoryPlanDay(4)],
     checkIns: [buildHistoryCheckIn(getTestDate(2)), buildHistoryCheckIn(getTestDate(7))],
   });
-  const week = summarizeWeek(records, getTestDate(3));
+  const week = summarizeWeek(records, getTestDate(3), [buildExposureLog(getTestDate(5), 40)]);
 
   it('gives the minutes of Monday to Sunday', () => {
     expect(week.days.map(({ minutes }) => minutes)).toEqual([23, 0, 0, 0, 0, 0, 20]);
@@ -45,6 +46,16 @@ describe('summarizeWeek', () => {
     expect(week.days.map(({ checkIns }) => checkIns.length)).toEqual([0, 0, 1, 0, 0, 0, 0]);
   });
 
+  it('lists logged time on its day', () => {
+    expect(week.days.map(({ exposureLogs }) => exposureLogs.length)).toEqual([0, 0, 0, 0, 0, 1, 0]);
+  });
+
+  it('gives a plan day only while it is pending', () => {
+    expect(week.days.filter(({ pendingPlanDay }) => pendingPlanDay)).toMatchObject([
+      { date: getTestDate(4) },
+    ]);
+  });
+
   it('totals only that week', () => {
     expect(week).toMatchObject({
       totalMinutes: 43,
@@ -52,5 +63,19 @@ describe('summarizeWeek', () => {
       spfRate: 2 / 3,
       checkInCount: 1,
     });
+  });
+});
+
+describe('listWeekStartDates', () => {
+  it('is the current week without records', () => {
+    expect(listWeekStartDates(buildHistoryRecords(), [], getTestDate(6))).toEqual([getTestDate(0)]);
+  });
+
+  it('runs from the oldest record to the last plan day', () => {
+    const records = buildHistoryRecords({ planDays: [buildHistoryPlanDay(7)] });
+    const exposureLogs = [buildExposureLog(getTestDate(-8), 40)];
+    expect(listWeekStartDates(records, exposureLogs, getTestDate(3))).toEqual(
+      [-14, -7, 0, 7].map(getTestDate),
+    );
   });
 });

@@ -3,8 +3,9 @@ import { parseISO } from 'date-fns/parseISO';
 import { startOfWeek } from 'date-fns/startOfWeek';
 
 import type { CheckIn } from '../../schemas/checkIn';
-import type { SessionLog } from '../../schemas/session';
-import { addDaysToDate } from '../time';
+import type { PlanDay } from '../../schemas/plan';
+import type { ExposureLog, SessionLog } from '../../schemas/session';
+import { addDaysToDate, countDaysBetween } from '../time';
 import {
   calculateDailyTotals,
   type HistoryTotals,
@@ -20,7 +21,11 @@ export interface DaySummary {
   isRest: boolean;
   /** In start order. */
   sessionLogs: SessionLog[];
+  /** In start order. Logged time does not count toward `minutes`. */
+  exposureLogs: ExposureLog[];
   checkIns: CheckIn[];
+  /** The date's plan day, while its session is still to come. */
+  pendingPlanDay: PlanDay | null;
 }
 
 export interface WeekSummary extends HistoryTotals {
@@ -34,14 +39,41 @@ export function getWeekStartDate(date: string): string {
   return lightFormat(startOfWeek(parseISO(date), { weekStartsOn: 1 }), 'yyyy-MM-dd');
 }
 
+/** The Monday of every week from the earliest to the latest of `today` and the records' dates. */
+export function listWeekStartDates(
+  { sessionLogs, planDays, checkIns, skinReports }: HistoryRecords,
+  exposureLogs: readonly ExposureLog[],
+  today: string,
+): string[] {
+  let firstDate = today;
+  let lastDate = today;
+  for (const datedRecords of [sessionLogs, planDays, checkIns, skinReports, exposureLogs]) {
+    for (const { date } of datedRecords) {
+      if (date < firstDate) firstDate = date;
+      if (date > lastDate) lastDate = date;
+    }
+  }
+  const firstMonday = getWeekStartDate(firstDate);
+  const weekCount = Math.floor(countDaysBetween(firstMonday, lastDate) / 7) + 1;
+  return Array.from({ length: weekCount }, (_, index) => addDaysToDate(firstMonday, 7 * index));
+}
+
+function compareStartTimes(left: { startedAt: string }, right: { startedAt: string }): number {
+  return left.startedAt < right.startedAt ? -1 : 1;
+}
+
 /** The week that contains `dateInWeek`. */
-export function summarizeWeek(records: HistoryRecords, dateInWeek: string): WeekSummary {
+export function summarizeWeek(
+  records: HistoryRecords,
+  dateInWeek: string,
+  exposureLogs: readonly ExposureLog[] = [],
+): WeekSummary {
   const startDate = getWeekStartDate(dateInWeek);
   const endDate = addDaysToDate(startDate, 6);
   const isInWeek = ({ date }: { date: string }) => date >= startDate && date <= endDate;
-  const sessionLogs = records.sessionLogs
-    .filter(isInWeek)
-    .sort((left, right) => (left.startedAt < right.startedAt ? -1 : 1));
+  const sessionLogs = records.sessionLogs.filter(isInWeek).sort(compareStartTimes);
+  const weekExposureLogs = exposureLogs.filter(isInWeek).sort(compareStartTimes);
+  const pendingPlanDays = records.planDays.filter(({ status }) => status === 'pending');
   const checkIns = records.checkIns.filter(isInWeek);
   const dailyTotals = calculateDailyTotals(sessionLogs);
   const restDates = collectRestDates(records);
@@ -56,7 +88,9 @@ export function summarizeWeek(records: HistoryRecords, dateInWeek: string): Week
       countsForStreak: total?.countsForStreak ?? false,
       isRest: restDates.has(date),
       sessionLogs: sessionLogs.filter(isOnDate),
+      exposureLogs: weekExposureLogs.filter(isOnDate),
       checkIns: checkIns.filter(isOnDate),
+      pendingPlanDay: pendingPlanDays.find(isOnDate) ?? null,
     };
   });
   return {

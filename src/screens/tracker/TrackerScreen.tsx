@@ -1,3 +1,52 @@
+import { formatMinutes } from '../../components/format/quantityFormat';
+import { FlexRow } from '../../components/ui/Flex';
+import { HeroHeader, HeroTitle } from '../../components/ui/HeroHeader';
+import { ScreenFrame } from '../../components/ui/ScreenFrame';
+import { StatFigure } from '../../components/ui/StatFigure';
+import { SurfaceCard } from '../../components/ui/SurfaceCard';
+import { useAppState } from '../../state/AppStateContext';
+import { useIsRestoringHistory } from '../../state/sync/useIsRestoringHistory';
+import { DayDetails } from './DayDetails';
+import { EmptyTracker } from './EmptyTracker';
+import { HistoryNotice, HistorySkeleton } from './HistoryStatus';
+import { formatSpfRate } from './historyText';
+import { TrackerHero } from './TrackerHero';
+import { useTrackerCalendar } from './useTrackerCalendar';
+
 export function TrackerScreen() {
-  return null;
+  const { sync } = useAppState();
+  const isRestoring = useIsRestoringHistory();
+  const calendar = useTrackerCalendar();
+  const { week, today, selectedDate } = calendar;
+  const selectedDay = week.days.find(({ date }) => date === selectedDate);
+
+  if (!calendar.hasHistory) {
+    return (
+      <ScreenFrame
+        hero={
+          <HeroHeader>
+            <HeroTitle overline="Minutes a day" title="Tracker" />
+          </HeroHeader>
+        }
+        onRefresh={sync.syncRecords}
+      >
+        <HistoryNotice />
+        {isRestoring ? <HistorySkeleton /> : <EmptyTracker />}
+      </ScreenFrame>
+    );
+  }
+  return (
+    <ScreenFrame hero={<TrackerHero calendar={calendar} />} onRefresh={sync.syncRecords}>
+      <HistoryNotice />
+      <SurfaceCard>
+        <FlexRow wrap align="flex-start">
+          <StatFigure label="Week total" value={formatMinutes(week.totalMinutes)} />
+          <StatFigure label="Sessions" value={String(week.sessionCount)} />
+          <StatFigure label="SPF use" value={formatSpfRate(week.spfRate)} />
+          <StatFigure label="Check-ins" value={String(week.checkInCount)} />
+        </FlexRow>
+      </SurfaceCard>
+      {selectedDay && <DayDetails day={selectedDay} today={today} />}
+    </ScreenFrame>
+  );
 }

@@ -1,0 +1,1 @@
+export { StoredPhotosScreen as default } from '../src/screens/settings/StoredPhotosScreen';

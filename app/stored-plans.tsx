@@ -1,0 +1,1 @@
+export { StoredPlansScreen as default } from '../src/screens/settings/StoredPlansScreen';
