@@ -24,6 +24,8 @@ const PUSHED_ROUTES = [
   'plans/[planId]',
   'check-in',
   'session',
+  'stored-photos',
+  'stored-plans',
 ];
 
 export function RootNavigator() {

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/metrics';
 import { AppText } from './AppText';
+import { useOpenSheetRegistration } from './openSheets';
 import { useThemeTokens } from './useThemeTokens';
 
 interface BottomSheetProps {
@@ -17,6 +18,7 @@ interface BottomSheetProps {
 export function BottomSheet({ title, onDismiss, children }: BottomSheetProps) {
   const { colors } = useThemeTokens();
   const insets = useSafeAreaInsets();
+  useOpenSheetRegistration();
   return (
     <Modal
       transparent

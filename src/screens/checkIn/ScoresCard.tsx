@@ -5,6 +5,7 @@ import { FlexColumn, FlexRow } from '../../components/ui/Flex';
 import { SurfaceCard } from '../../components/ui/SurfaceCard';
 import { useThemeTokens } from '../../components/ui/useThemeTokens';
 import { REDNESS_COLORS, TAN_SHADE_COLORS } from '../../constants/colors';
+import { SPACING } from '../../constants/metrics';
 import type { CheckIn } from '../../schemas/checkIn';
 import { EVENNESS_NAMES, REDNESS_NAMES } from './rednessText';
 
@@ -12,7 +13,7 @@ export function ScoresCard({ checkIn, targetShade }: { checkIn: CheckIn; targetS
   const { colors } = useThemeTokens();
   const { redness, evenness, tanLevel } = checkIn;
   return (
-    <SurfaceCard style={{ gap: 16 }}>
+    <SurfaceCard style={{ gap: SPACING.medium }}>
       <ScoreMeter
         label="Redness"
         score={redness}
@@ -48,9 +49,13 @@ interface ScoreMeterProps {
 
 function ScoreMeter({ label, score, note, stepColors }: ScoreMeterProps) {
   const { colors } = useThemeTokens();
-  const scoreText = `${score} of ${stepColors.length}`;
+  const maxScore = stepColors.length;
   return (
-    <FlexColumn accessible accessibilityLabel={`${label}: ${scoreText}, ${note}`} gap="small">
+    <FlexColumn
+      accessible
+      accessibilityLabel={`${label}: ${score} of ${maxScore}, ${note}`}
+      gap="small"
+    >
       <FlexRow wrap gap="small" align="baseline">
         <AppText variant="bodyStrong" style={{ flexGrow: 1 }}>
           {label}
@@ -58,7 +63,12 @@ function ScoreMeter({ label, score, note, stepColors }: ScoreMeterProps) {
         <AppText variant="caption" color="secondaryText">
           {note}
         </AppText>
-        <AppText variant="heading">{scoreText}</AppText>
+        <AppText variant="heading">
+          {score}
+          <AppText variant="caption" color="secondaryText">
+            /{maxScore}
+          </AppText>
+        </AppText>
       </FlexRow>
       <FlexRow gap="tiny">
         {stepColors.map((color, index) => (
