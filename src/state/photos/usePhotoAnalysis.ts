@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useServices } from '../AppStateContext';
 import { ignoreError } from '../createTaskQueue';
@@ -20,11 +20,15 @@ export function usePhotoAnalysis<Result>(analyzePhoto: (photo: TemporaryPhoto) =
   const { faceDetector, photoStore, createId } = useServices();
   const [state, setState] = useState<PhotoAnalysisState<Result>>({ status: 'idle' });
 
-  const photoUri = 'photo' in state ? state.photo.uri : null;
-  useEffect(() => {
-    if (photoUri === null) return;
-    return () => void photoStore.deleteTemporaryPhoto(photoUri).catch(ignoreError);
-  }, [photoStore, photoUri]);
+  // A ref, because React can skip the render of a state that a quick failure replaces.
+  const temporaryUriRef = useRef<string | null>(null);
+
+  const deleteTemporaryPhoto = useCallback(() => {
+    const uri = temporaryUriRef.current;
+    temporaryUriRef.current = null;
+    if (uri !== null) photoStore.deleteTemporaryPhoto(uri).catch(ignoreError);
+  }, [photoStore]);
+  useEffect(() => deleteTemporaryPhoto, [deleteTemporaryPhoto]);
 
   const analysis = useMutation({
     async mutationFn(photo: TemporaryPhoto) {
@@ -34,17 +38,23 @@ export function usePhotoAnalysis<Result>(analyzePhoto: (photo: TemporaryPhoto) =
   });
 
   function submitPhoto(uri: string) {
+    deleteTemporaryPhoto();
+    temporaryUriRef.current = uri;
     const photo = { id: createId(), uri };
     setState({ status: 'analyzing', photo });
     // Callbacks passed to `mutate` do not run after `reset`, so a discarded photo reports nothing.
     analysis.mutate(photo, {
       onSuccess: (result) => setState({ status: 'analyzed', photo, result }),
-      onError: (error) => setState({ status: 'failed', error }),
+      onError(error) {
+        deleteTemporaryPhoto();
+        setState({ status: 'failed', error });
+      },
     });
   }
 
   function discardPhoto() {
     analysis.reset();
+    deleteTemporaryPhoto();
     setState({ status: 'idle' });
   }
 
