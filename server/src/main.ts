@@ -11,11 +11,16 @@ import { createSmtpMailer } from './mail/createSmtpMailer';
 /** Longer than the app's 20 s timeout for a photo analysis. */
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
+/** Shorter than the app's 8 s request timeout, so the app receives the 503. */
+const QUERY_TIMEOUT_MS = 5000;
+
 async function startServer(): Promise<void> {
   const config = parseConfig(process.env);
-  const database = connectDatabase(config.DATABASE_URL);
-  await migrateDatabase(database);
+  const migrationDatabase = connectDatabase(config.DATABASE_URL);
+  await migrateDatabase(migrationDatabase);
+  await migrationDatabase.$client.end();
 
+  const database = connectDatabase(config.DATABASE_URL, QUERY_TIMEOUT_MS);
   const clock = { getTime: () => Date.now() };
   const server = buildServer({
     database,

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { afterEach, beforeEach, expect, it } from 'vitest';
+import { afterEach, beforeEach, expect, it, onTestFinished } from 'vitest';
 
 import { createDatabaseIfMissing, dropDatabase } from '../../../dev/server/devDatabase';
 import { createTestDatabaseUrl } from '../../../test/helpers/createTestDatabaseUrl';
@@ -59,4 +59,17 @@ it('frees the pool slot of a connection on which BEGIN fails', async () => {
   await expect(runTransaction()).rejects.toSatisfy(isConnectionError);
 
   expect(database.$client.totalCount).toBe(0);
+});
+
+it.each([
+  ['a query', (executor, statement) => executor.execute(statement)],
+  ['a transaction', (pool, statement) => pool.transaction((inner) => inner.execute(statement))],
+])('times out %s and discards its connection', async (_title, runStatement) => {
+  const timedDatabase = connectDatabase(proxy.url, 200);
+  onTestFinished(() => timedDatabase.$client.end());
+
+  const result = runStatement(timedDatabase, sql`select pg_sleep(2)`);
+
+  await expect(result).rejects.toSatisfy(isConnectionError);
+  expect(timedDatabase.$client.totalCount).toBe(0);
 });

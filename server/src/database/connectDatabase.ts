@@ -22,10 +22,13 @@ const MIGRATIONS_DIRECTORY = path.join(
   'migrations',
 );
 
-export function connectDatabase(url: string): Database {
+/** Omit `queryTimeoutMs` for migrations and imports, which wait for locks and can run for minutes. */
+export function connectDatabase(url: string, queryTimeoutMs?: number): Database {
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Unlike statement_timeout, this also fires when PostgreSQL has stopped answering.
+    query_timeout: queryTimeoutMs,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
@@ -41,9 +44,13 @@ export function connectDatabase(url: string): Database {
   database.transaction = async (operation, config) => {
     const client = await pool.connect();
     try {
-      return await drizzle(client, DRIZZLE_CONFIG).transaction(operation, config);
-    } finally {
+      const result = await drizzle(client, DRIZZLE_CONFIG).transaction(operation, config);
       client.release();
+      return result;
+    } catch (error) {
+      // ROLLBACK can time out too, so the connection is destroyed with its open transaction.
+      client.release(true);
+      throw error;
     }
   };
   return database;

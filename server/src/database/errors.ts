@@ -6,7 +6,7 @@ const UNAVAILABLE_CODE_PATTERN =
 
 /** pg gives these errors no code. */
 const UNAVAILABLE_MESSAGE_PATTERN =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+  /^(Connection terminated|Query read timeout|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 
 const FOREIGN_KEY_VIOLATION = '23503';
 const INVALID_CHARACTER_CODES = ['22021', '22P05'];
