@@ -26,14 +26,12 @@ function compileSerializer({ schema }: { schema: z.ZodType }) {
   return (body: unknown) => JSON.stringify(compiledSchema.parse(body));
 }
 
-/** Many clients send `Content-Type: application/json` with every request, body or not. */
-function acceptEmptyJsonBody(server: FastifyInstance): void {
-  const parseJson = server.getDefaultJsonParser('error', 'error');
-  server.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, body, done) => (body === '' ? done(null) : parseJson(request, body, done)),
-  );
+/** Clients label an empty body as JSON or as a form, which Fastify would refuse to parse. */
+function ignoreContentTypeOfEmptyBody(server: FastifyInstance): void {
+  server.addHook('onRequest', async ({ raw: { headers } }) => {
+    const hasBody = 'transfer-encoding' in headers || Number(headers['content-length']) > 0;
+    if (!hasBody) delete headers['content-type'];
+  });
 }
 
 /** `close()` ends only idle connections; one that was busy would stay open until it timed out. */
@@ -64,7 +62,7 @@ export function createHttpServer({ log, trustedProxies }: HttpOptions): FastifyI
   server.setSerializerCompiler(compileSerializer);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleNotFound);
-  acceptEmptyJsonBody(server);
+  ignoreContentTypeOfEmptyBody(server);
   disableKeepAliveOnClose(server);
 
   server.register(fastifyHelmet);

@@ -63,8 +63,11 @@ it('answers an oversized URL with a code and a message', async () => {
   expect(await response.json()).toEqual({ code: 'too_large', message: expect.any(String) });
 });
 
-it('accepts a JSON content type on a request that has no body', async () => {
-  const headers = { ...(await api.signIn()).headers, ...JSON_HEADERS };
-  const response = await api.server.inject({ method: 'POST', url: '/auth/sign-out', headers });
-  expect(response.statusCode).toBe(204);
-});
+it.each(['application/json', 'application/x-www-form-urlencoded'])(
+  'accepts the content type %s on a request that has no body',
+  async (contentType) => {
+    const headers = { ...(await api.signIn()).headers, 'content-type': contentType };
+    const response = await fetch(`${api.url}/auth/sign-out`, { method: 'POST', headers });
+    expect(response.status).toBe(204);
+  },
+);

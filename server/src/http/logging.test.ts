@@ -4,6 +4,7 @@ import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
 
 import { createSignInClient } from '../../../test/helpers/createSignInClient';
 import { createTestServer, type TestServer } from '../../../test/helpers/createTestServer';
+import { createPhotoForm, readTestPhoto } from '../../../test/helpers/testPhotos';
 
 const EMAIL = 'ana@example.com';
 let api: TestServer;
@@ -48,6 +49,21 @@ it('logs a sign-in without the address, IP address, code or token', async () => 
 
   expect(logText).toContain('/auth/code/verify');
   expect(logText).not.toMatch(new RegExp(`${EMAIL}|198.51.100.7|(?<![\\d.])${code}\\b|${token}`));
+});
+
+it.each([
+  ['an analysed photo', readTestPhoto('portrait'), 200],
+  ['an unreadable photo', Buffer.from('private pixels'.repeat(1000)), 400],
+])('logs %s without its content', async (_title, photo, expectedStatus) => {
+  const { headers } = await api.signIn();
+  const payload = createPhotoForm({ photo });
+
+  await api.server.inject({ method: 'POST', url: '/skin/analyze', headers, payload });
+
+  expect(logText).toContain(`"statusCode":${expectedStatus}`);
+  // Any encoding of either photo is longer than this.
+  expect(logText.length).toBeLessThan(5000);
+  expect(logText).not.toMatch(/private pixels|JFIF|photo\.jpg/);
 });
 
 it('logs a failed query with its SQLSTATE and without its parameters', async () => {
