@@ -2,13 +2,27 @@ import { z } from 'zod';
 
 import { idSchema, instantSchema } from './common';
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+/** Soft hyphens, zero-width characters and direction marks, which come with text that is copied. */
+const INVISIBLE_CHARACTER_PATTERN = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069]/g;
+
+/** Full-width characters, as East Asian keyboards type them, become ASCII. */
+function normalizeText(text: string): string {
+  return text.normalize('NFKC').replace(INVISIBLE_CHARACTER_PATTERN, '');
+}
+
+export const emailSchema = z
+  .string()
+  .overwrite(normalizeText)
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .pipe(z.email());
 
 /** Accepts a code as it is pasted, such as `123 456` or `123-456`. */
 export const signInCodeSchema = z
   .string()
   .max(40)
-  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .overwrite((code) => normalizeText(code).replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, 'expected 6 digits');
 
 export const codeRequestSchema = z.object({ email: emailSchema });
