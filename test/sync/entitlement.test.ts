@@ -2,7 +2,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { DAY_MS, SECOND_MS } from '../../src/engine/time';
 import { createFaultyNetwork } from './createFaultyNetwork';
-import { createPhone, restartPhone } from './createPhone';
+import { buildSignIn, createPhone, restartPhone } from './createPhone';
 import { setUpSyncServer } from './setUpSyncServer';
 
 const { getServer, createSignedInPhone, createPhonePair } = setUpSyncServer();
@@ -101,6 +101,29 @@ test("a second user on the phone cannot restore the first user's purchase", asyn
 
   expect(await phone.entitlement.restorePurchases()).toBe('otherAccount');
   expect(isEntitled(phone)).toBe(false);
+});
+
+test("another account's purchase is finished, so the store stops reporting it", async () => {
+  const phone = await createSignedInPhone();
+  await phone.entitlement.purchaseProduct('yearly');
+  await phone.account.completeSignIn(await getServer().signIn({ entitlement: 'none' }));
+  const finishPurchase = vi.spyOn(phone.services.billing, 'finishPurchase');
+
+  await phone.entitlement.refreshEntitlement();
+
+  expect(finishPurchase).toHaveBeenCalledOnce();
+});
+
+test('a purchase that the server finds unpaid is pending', async () => {
+  const phone = await createPhone({
+    signIn: buildSignIn(),
+    fetch: async (url) =>
+      url.endsWith('/billing/verify')
+        ? Response.json({ code: 'purchase_pending', message: '' }, { status: 503 })
+        : Response.json({ entitlement: null }),
+  });
+
+  expect(await phone.entitlement.purchaseProduct('yearly')).toBe('pending');
 });
 
 test('offline, the stored entitlement holds until expiresAt', async () => {

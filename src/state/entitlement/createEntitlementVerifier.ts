@@ -19,7 +19,7 @@ export type EntitlementVerifier = ReturnType<typeof createEntitlementVerifier>;
 /** True if the server judged the receipt itself, so that sending it again cannot succeed. */
 export function isReceiptRefusal(error: unknown): error is ApiRequestError {
   if (!(error instanceof ApiRequestError) || error.code === 'invalid_response') return false;
-  return [400, 403, 409, 422].includes(error.status ?? 0);
+  return error.status === 400 || error.status === 409;
 }
 
 /** Keeps the user's stored entitlement equal to the server's. */
@@ -55,16 +55,22 @@ export function createEntitlementVerifier(dependencies: EntitlementDependencies)
     const clearPendingReceipt = () => {
       if (pendingReceipt?.receipt === receipt) pendingReceipt = null;
     };
+    // The store reports an unfinished purchase again, so a failure here loses nothing.
+    const finishPurchase = () => billing.finishPurchase(receipt).catch(ignoreError);
     try {
       const entitlement = await requestEntitlement(receipt);
       clearPendingReceipt();
       retryTimer.cancelRetry();
-      // The store reports an unfinished purchase again, so a failure here loses nothing.
-      await billing.finishPurchase(receipt).catch(ignoreError);
+      await finishPurchase();
       return entitlement;
     } catch (error) {
-      if (isReceiptRefusal(error)) clearPendingReceipt();
-      else scheduleRetry();
+      if (isReceiptRefusal(error)) {
+        clearPendingReceipt();
+        // With a 409 the server has recorded the purchase, for the account that owns it.
+        if (error.status === 409) await finishPurchase();
+      } else {
+        scheduleRetry();
+      }
       throw error;
     }
   }

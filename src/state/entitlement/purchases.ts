@@ -29,6 +29,7 @@ const OUTCOMES_BY_ERROR_CODE: Record<string, PurchaseOutcome> = {
   purchase_belongs_to_another_account: 'otherAccount',
   purchase_pending: 'pending',
   unauthorized: 'needsSignIn',
+  account_deleted: 'needsSignIn',
 };
 
 function getErrorOutcome(error: unknown): PurchaseOutcome {
@@ -60,7 +61,8 @@ export function createPurchases(
         try {
           return (await verifier.verifyReceipt(result.receipt))?.active ? 'purchased' : 'failed';
         } catch (error) {
-          return isReceiptRefusal(error) ? getErrorOutcome(error) : 'unverified';
+          const outcome = getErrorOutcome(error);
+          return isReceiptRefusal(error) || outcome === 'pending' ? outcome : 'unverified';
         }
       }),
 
