@@ -46,6 +46,7 @@ export async function createAppState(services: Services): Promise<AppState> {
   const api = createApiClient(services, {
     getToken: () => account.store.getState().token,
     onTokenRejected: (token) => account.expireToken(token),
+    onAccountDeleted: (token) => account.eraseDeletedAccount(token),
     onEntitlementRequired: () => void entitlement.refreshEntitlement(),
   });
   const records = createRecordStore(userDataStore);

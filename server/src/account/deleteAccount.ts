@@ -6,7 +6,7 @@ import { deleteSignInCode } from '../auth/signInCodes';
 import { users } from '../auth/tables';
 import { findUser } from '../auth/users';
 
-/** Deletes the user, whose records and tokens cascade, and the rows that are keyed by a hash. */
+/** Deletes the user and the rows that are keyed by a hash. Records cascade; tokens are unlinked. */
 export function deleteAccount(context: AuthContext, userId: string): Promise<void> {
   return context.database.transaction(async (transaction) => {
     const transactionContext = { ...context, database: transaction };

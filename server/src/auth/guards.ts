@@ -39,9 +39,12 @@ export const authGuards = fastifyPlugin<AuthGuardsOptions>(async (server, { rece
   const { database, clock } = server;
 
   async function requireUser(request: FastifyRequest) {
-    const userId = await authenticateToken(database, getBearerToken(request), clock.getTime());
-    if (!userId) throw createUnauthorizedError();
-    request.userId = userId;
+    const check = await authenticateToken(database, getBearerToken(request), clock.getTime());
+    if (check.status === 'invalid') throw createUnauthorizedError();
+    if (check.status === 'accountDeleted') {
+      throw new ApiError(401, 'account_deleted', 'The account of the bearer token was deleted');
+    }
+    request.userId = check.userId;
   }
 
   async function requireEntitlement(request: FastifyRequest) {

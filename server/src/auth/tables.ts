@@ -14,9 +14,8 @@ export const tokens = pgTable(
   'tokens',
   {
     tokenHash: text().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    /** Null once the account is deleted: the row then only tells its phone to erase its copy. */
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
     expiresAt: timestamp({ withTimezone: true }).notNull(),
   },
   (table) => [index('tokens_user_id_index').on(table.userId)],

@@ -27,15 +27,19 @@ export async function issueToken(
   return token;
 }
 
-/** Returns the id of the token's user and renews the token, or null if it is unknown or expired. */
+export type TokenCheck =
+  { status: 'valid'; userId: string } | { status: 'invalid' } | { status: 'accountDeleted' };
+
+/** Also renews a valid token. An unknown, revoked or expired token is "invalid". */
 export async function authenticateToken(
   database: QueryExecutor,
   token: string,
   nowMs: number,
-): Promise<string | null> {
+): Promise<TokenCheck> {
   const matchesToken = eq(tokens.tokenHash, hashRandomValue(token));
   const [row] = await database.select().from(tokens).where(matchesToken);
-  if (!row || row.expiresAt.getTime() <= nowMs) return null;
+  if (!row || row.expiresAt.getTime() <= nowMs) return { status: 'invalid' };
+  if (row.userId === null) return { status: 'accountDeleted' };
 
   const renewedExpiryMs = nowMs + TOKEN_LIFETIME_MS;
   if (renewedExpiryMs - row.expiresAt.getTime() >= RENEWAL_INTERVAL_MS) {
@@ -44,7 +48,7 @@ export async function authenticateToken(
       .set({ expiresAt: new Date(renewedExpiryMs) })
       .where(matchesToken);
   }
-  return row.userId;
+  return { status: 'valid', userId: row.userId };
 }
 
 export async function revokeToken(database: QueryExecutor, token: string): Promise<void> {

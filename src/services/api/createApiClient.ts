@@ -24,6 +24,8 @@ export interface ApiClientOptions {
   getToken: () => string | null;
   /** The server refused `token`, which may no longer be the current one. */
   onTokenRejected?: (token: string) => void;
+  /** The account of `token` was deleted. */
+  onAccountDeleted?: (token: string) => void;
   onEntitlementRequired?: () => void;
 }
 
@@ -55,8 +57,9 @@ export function createApiClient(services: HttpServices, options: ApiClientOption
         ...body,
       });
     } catch (error) {
-      if (error instanceof ApiRequestError) {
-        if (error.code === 'unauthorized' && token !== null) options.onTokenRejected?.(token);
+      if (error instanceof ApiRequestError && token !== null) {
+        if (error.code === 'unauthorized') options.onTokenRejected?.(token);
+        if (error.code === 'account_deleted') options.onAccountDeleted?.(token);
         if (error.status === 402) options.onEntitlementRequired?.();
       }
       throw error;

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { SignInResponse } from '../../schemas/auth';
+import { ApiRequestError } from '../../services/api/ApiRequestError';
 import type { ApiClient } from '../../services/api/createApiClient';
 import type { Notifier } from '../../services/notifier/Notifier';
 import type { Services } from '../../services/Services';
@@ -25,6 +26,11 @@ async function cancelAllNotifications(notifier: Notifier): Promise<void> {
   await Promise.all(ids.map((id) => notifier.cancelScheduledNotification(id)));
 }
 
+/** The response to an earlier deletion was lost, or another phone deleted the account first. */
+function ignoreAccountDeletedError(error: unknown): void {
+  if (!(error instanceof ApiRequestError && error.code === 'account_deleted')) throw error;
+}
+
 /** A failed storage write does not reject these methods: the write queue reports and retries it. */
 export function createAccount(dependencies: AccountDependencies, initialCredentials: Credentials) {
   const { services, api, userDataStore, writeQueue } = dependencies;
@@ -45,6 +51,13 @@ export function createAccount(dependencies: AccountDependencies, initialCredenti
     await cancelAllNotifications(services.notifier).catch(ignoreError);
   }
 
+  async function eraseLocalAccount(userId: string) {
+    // Without a token, a sync in flight discards its response and cannot store records again.
+    store.setState({ token: null });
+    await userDataStore.eraseUserData(userId).catch(ignoreError);
+    await switchToGuest();
+  }
+
   return {
     store,
 
@@ -56,10 +69,6 @@ export function createAccount(dependencies: AccountDependencies, initialCredenti
 
         if (previousUser !== null && previousUser.id !== user.id) {
           await cancelAllNotifications(services.notifier).catch(ignoreError);
-          // An address has a new id only if its previous account was deleted, from another phone.
-          if (user.email !== null && user.email === previousUser.email) {
-            await userDataStore.eraseUserData(previousUser.id).catch(ignoreError);
-          }
         }
         const guestData = previousUser === null ? userDataStore.getCurrentData() : null;
         const guestDataMove = guestData && moveGuestData(guestData, userData).catch(ignoreError);
@@ -78,12 +87,17 @@ export function createAccount(dependencies: AccountDependencies, initialCredenti
       enqueueTask(async () => {
         const { user } = store.getState();
         if (!user) return;
-        await api.deleteAccount();
-        // Without a token, a sync in flight discards its response and cannot store records again.
-        store.setState({ token: null });
-        await userDataStore.eraseUserData(user.id).catch(ignoreError);
-        await switchToGuest();
+        await api.deleteAccount().catch(ignoreAccountDeletedError);
+        await eraseLocalAccount(user.id);
       }),
+
+    /** Erases this phone's copy of the account of `token`, which the server reports as deleted. */
+    eraseDeletedAccount(token: string) {
+      enqueueTask(async () => {
+        const { user, token: currentToken } = store.getState();
+        if (user && currentToken === token) await eraseLocalAccount(user.id);
+      }).catch(ignoreError);
+    },
 
     /** Keeps the user and their records, and asks for sign-in. */
     expireToken(token: string) {
