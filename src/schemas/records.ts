@@ -33,6 +33,9 @@ export function isRecordType(type: string): type is RecordType {
   return (RECORD_TYPES as string[]).includes(type);
 }
 
+/** The ordinal of a record that a visitor made before signing in. */
+export const GUEST_ORDINAL = 0;
+
 const counterSchema = z.int32().min(0);
 
 /** A record as it is stored and synced. This envelope is the same in every format version. */

@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 
 import { expect, test } from 'vitest';
 
+import { createSessionStorage } from '../../src/state/session/createSessionStorage';
 import { createPhone, getHistory, restartPhone } from './createPhone';
 
 /** One snapshot of a phone's storage per format. The `entries` of a released one never change. */
@@ -16,4 +17,6 @@ test.each(readdirSync(SNAPSHOT_DIRECTORY))('the storage in %s opens whole', asyn
 
   expect(getHistory(phone)).toMatchObject(snapshot.expectedHistory);
   expect(phone.preferences.store.getState().themeMode).toBe('dark');
+  expect(phone.entitlement.store.getState().isEntitled).toBe(true);
+  expect(createSessionStorage(phone.records).getValue()?.session.events).toHaveLength(3);
 });

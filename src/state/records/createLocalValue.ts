@@ -1,15 +1,26 @@
 import type { z } from 'zod';
 
 import type { Unsubscribe } from '../../services/types';
+import { ignoreError } from '../createTaskQueue';
+import type { UserData } from './createUserData';
 import type { UserDataStore } from './createUserDataStore';
+import { decodeLocalValue, encodeLocalValue, type LocalValueMigrations } from './localValueFormat';
+import { quarantineLines } from './unreadableRecords';
 
 /** A value of the current user that stays on this phone and is erased with the account. */
 export interface LocalValue<Value> {
-  /** Null if unset or unreadable. The same object until the value changes. */
+  /** Null if unset, or unreadable and set aside. The same object until the value changes. */
   getValue: () => Value | null;
   /** Applies at once and resolves when the value is on disk. Null removes it. */
   setValue: (value: Value | null) => Promise<void>;
   subscribe: (listener: () => void) => Unsubscribe;
+}
+
+/** Waits for a microtask, because a value is read during a render, which must not notify. */
+async function quarantineValue(userData: UserData, text: string): Promise<void> {
+  await Promise.resolve();
+  quarantineLines(userData, [text]);
+  await userData.commitChanges().catch(ignoreError);
 }
 
 /** `name` is part of a storage key and holds no slash. */
@@ -17,6 +28,7 @@ export function createLocalValue<Value>(
   userDataStore: UserDataStore,
   name: string,
   schema: z.ZodType<Value>,
+  migrations: LocalValueMigrations = [],
 ): LocalValue<Value> {
   let cachedText: string | undefined;
   let cachedValue: Value | null = null;
@@ -26,7 +38,8 @@ export function createLocalValue<Value>(
     const text = userData.localTexts.get(name);
     if (text !== cachedText) {
       cachedText = text;
-      cachedValue = userData.getLocalValue(name, schema);
+      cachedValue = text ? decodeLocalValue(text, schema, migrations) : null;
+      if (text && cachedValue === null) void quarantineValue(userData, text);
     }
     return cachedValue;
   }
@@ -35,7 +48,8 @@ export function createLocalValue<Value>(
     getValue,
     async setValue(value) {
       const userData = userDataStore.getCurrentData();
-      userData.setLocalValue(name, value === null ? null : schema.parse(value));
+      const envelope = value === null ? null : encodeLocalValue(schema.parse(value), migrations);
+      userData.setLocalValue(name, envelope);
       await userData.commitChanges();
     },
     subscribe(listener) {

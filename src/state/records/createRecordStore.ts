@@ -7,6 +7,7 @@ import { createLocalValue } from './createLocalValue';
 import type { UserData } from './createUserData';
 import type { UserDataStore } from './createUserDataStore';
 import { enforceConstraints } from './enforceConstraints';
+import type { LocalValueMigrations } from './localValueFormat';
 import { deleteRecord, patchRecord, saveRecord } from './recordEdits';
 import { getUnreadableCount, getUnreadableLines, resetUnreadableCount } from './unreadableRecords';
 
@@ -66,8 +67,11 @@ export function createRecordStore(userDataStore: UserDataStore) {
         }
       }),
 
-    createLocalValue: <Value>(name: string, schema: z.ZodType<Value>) =>
-      createLocalValue(userDataStore, name, schema),
+    createLocalValue: <Value>(
+      name: string,
+      schema: z.ZodType<Value>,
+      migrations?: LocalValueMigrations,
+    ) => createLocalValue(userDataStore, name, schema, migrations),
 
     getUnreadableCount: () => getUnreadableCount(getCurrentData()),
     getUnreadableLines: () => getUnreadableLines(getCurrentData()),

@@ -1,6 +1,12 @@
 import { createTombstone, editRecord } from '../../engine/records/mergeRecords';
 import { decodeRecord, encodeFields, getFormatVersion } from '../../engine/records/recordFormat';
-import type { RecordFields, RecordType, RecordValue, StoredRecord } from '../../schemas/records';
+import {
+  GUEST_ORDINAL,
+  type RecordFields,
+  type RecordType,
+  type RecordValue,
+  type StoredRecord,
+} from '../../schemas/records';
 import type { UserData } from './createUserData';
 
 export function isSameJson(left: unknown, right: unknown): boolean {
@@ -21,6 +27,14 @@ function createRecord(userData: UserData, type: RecordType, id: string, fields: 
   return { type, id, formatVersion: getFormatVersion(type), ordinal, fields };
 }
 
+/** `getSkinProfile` counts a visitor's profile for as long as it exists. */
+function deleteGuestProfiles(userData: UserData): void {
+  for (const { id } of userData.getValues('skinProfile')) {
+    const { ordinal } = userData.getTable('skinProfile').getEntry(id)?.record ?? {};
+    if (ordinal === GUEST_ORDINAL) deleteRecord(userData, 'skinProfile', id);
+  }
+}
+
 // A deleted record stays deleted and a record from a later release stays intact, so the next two
 // functions ignore an edit of either.
 
@@ -36,6 +50,7 @@ export function patchRecord(userData: UserData, type: RecordType, id: string, pa
 export function saveRecord(userData: UserData, type: RecordType, value: RecordValue): void {
   const fields = encodeFields(type, value);
   const entry = userData.getTable(type).getEntry(value.id);
+  if (!entry && type === 'skinProfile') deleteGuestProfiles(userData);
   if (!entry) return setUnsyncedRecord(userData, createRecord(userData, type, value.id, fields));
   if (entry.value === null) return;
 
