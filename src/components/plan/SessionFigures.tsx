@@ -1,24 +1,27 @@
-import { SPACING } from '../../constants/metrics';
+import { useWindowDimensions } from 'react-native';
+
 import type { PlanDay } from '../../schemas/plan';
 import { AppText } from '../ui/AppText';
 import { FlexColumn, FlexRow } from '../ui/Flex';
 import { INTENSITY_LABELS } from './planDayText';
 
+/** `minWidth` keeps the columns of successive cards aligned. */
 export function listSessionFigures(day: PlanDay) {
   return [
-    { label: 'Front', value: `${day.frontMin} min` },
-    { label: 'Back', value: `${day.backMin} min` },
-    { label: 'SPF', value: String(day.spf) },
-    { label: 'Intensity', value: INTENSITY_LABELS[day.intensity] },
+    { label: 'Front', value: `${day.frontMin} min`, minWidth: 52 },
+    { label: 'Back', value: `${day.backMin} min`, minWidth: 52 },
+    { label: 'SPF', value: String(day.spf), minWidth: 32 },
+    { label: 'Intensity', value: INTENSITY_LABELS[day.intensity], minWidth: 64 },
   ];
 }
 
 /** Front and back minutes, SPF and intensity. */
 export function SessionFigures({ day }: { day: PlanDay }) {
+  const { fontScale } = useWindowDimensions();
   return (
-    <FlexRow wrap justify="space-between" gap="small" style={{ columnGap: SPACING.item }}>
-      {listSessionFigures(day).map(({ label, value }) => (
-        <FlexColumn key={label} gap="none">
+    <FlexRow wrap gap="small">
+      {listSessionFigures(day).map(({ label, value, minWidth }) => (
+        <FlexColumn key={label} gap="none" style={{ flexGrow: 1, minWidth: minWidth * fontScale }}>
           <AppText variant="caption" color="secondaryText">
             {label}
           </AppText>

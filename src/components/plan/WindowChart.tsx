@@ -47,7 +47,7 @@ export function WindowChart({ day, dayForecast, width, height, nowMs }: WindowCh
       <UvChart
         curve={curve}
         scale={scale}
-        shadedRanges={windowRange ? [{ ...windowRange, color: colors.action, opacity: 0.24 }] : []}
+        shadedRanges={windowRange ? [{ ...windowRange, color: colors.accent, opacity: 0.32 }] : []}
         markerTimeMs={nowMs !== undefined && coversTime(curve, nowMs) ? nowMs : undefined}
       />
       {nowMs !== undefined && <HourAxis curve={curve} scale={scale} hours={AXIS_HOURS} />}

@@ -11,9 +11,10 @@ export function getDayHeadline(day: PlanDay, formatter: Formatter): string {
 
 /** The peak, whether it is a forecast or an estimate, and the cloud's effect on it. */
 export function describeDaySky(day: PlanDay, dayForecast: DayForecast): string {
-  if (day.dataSource === 'estimate') return `Clear-sky estimate: peak UV\u00A0${day.peakUv}`;
+  if (day.dataSource === 'estimate') return `Clear-sky estimate: peak\u00A0UV\u00A0${day.peakUv}`;
   const clearSkyPeakUv = roundHalfUp(Math.max(...dayForecast.clearSkyUv));
-  const cloudText = clearSkyPeakUv > day.peakUv ? `, or ${clearSkyPeakUv} without cloud` : '';
+  const cloudText =
+    clearSkyPeakUv > day.peakUv ? `, or\u00A0${clearSkyPeakUv}\u00A0without\u00A0cloud` : '';
   return `Forecast: peak UV\u00A0${day.peakUv}${cloudText}`;
 }
 

@@ -2,7 +2,7 @@ import type { AdjustmentReason, PlanDay, RestReason } from '../../schemas/plan';
 import type { Formatter } from '../format/createFormatter';
 
 export const REST_REASON_TEXTS: Record<RestReason, string> = {
-  tooWeak: 'The sun is too weak to tan: it doesn’t hold UV 3 for ten minutes.',
+  tooWeak: 'The sun is too weak to tan: it doesn’t hold UV\u00A03 for ten minutes.',
   tooStrong: 'The sun is too strong, or would be if the cloud cleared.',
   noWindowLeft: 'The day’s gentler sun was already over when it was planned.',
   burn: 'Your skin was burned, so it rests that day and the next.',
@@ -50,10 +50,10 @@ function describeForecastChange(day: PlanDay, formatter: Formatter): string {
   const cause =
     day.peakUv === before.peakUv
       ? 'A newer forecast changed this day.'
-      : `A newer forecast ${trend} the peak from UV ${before.peakUv} to ${day.peakUv}.`;
+      : `A newer forecast ${trend} the peak from UV\u00A0${before.peakUv} to ${day.peakUv}.`;
   const earlierWindow = formatPlanWindow(before, formatter);
   if (!earlierWindow) return `${cause} It was a rest day.`;
-  return `${cause} It was ${earlierWindow}, ${formatSideMinutes(before)}, SPF ${before.spf}.`;
+  return `${cause} It was ${earlierWindow}, ${formatSideMinutes(before)}, SPF\u00A0${before.spf}.`;
 }
 
 /** One sentence for each reason why `day` is rest or differs from the plain ramp. */

@@ -12,7 +12,7 @@ export function CheckInPrompt({ snapshot }: { snapshot: PlanSnapshot }) {
       <ListRow
         icon="camera-outline"
         title="Morning check-in"
-        subtitle="One photo, and the plan follows your skin."
+        subtitle="A quick photo, before the sun."
         onPress={() => openPaidRoute('/check-in')}
       />
     </ListGroup>

@@ -25,7 +25,7 @@ export function NoActivePlan() {
         <HeroHeader>
           <HeroTitle
             overline="Your plan"
-            title={finishedPlan ? 'Where to next?' : 'Tan at your skin’s pace'}
+            title={finishedPlan ? 'Where to next?' : 'Tan at your skin’s\u00A0pace'}
             subtitle={
               isEntitled
                 ? 'Plan 3, 5 or 7 days, at home or away.'

@@ -35,15 +35,18 @@ function listPlanDays(records: RecordStore, nowMs: number): PlanDay[] {
     const skinReports = [addDaysToDate(plan.startDate, -1), ...dates].flatMap(listReports);
     const sessionLogs = dates.flatMap((date) => listLogs(getPlanDayId(plan.id, date)));
     const replacementDate = getReplacementDate(plan, planForecast, plans);
-    const dependencies = [planForecast, replacementDate, countEndedDays(planForecast, nowMs)];
-    return memoizePlanDays(
-      plan,
-      [...dependencies, ...restDays, ...skinReports, ...sessionLogs],
-      () =>
-        removeReplacedDays(
-          derivePlanDays({ plan, planForecast, restDays, skinReports, sessionLogs, nowMs }),
-          replacementDate,
-        ),
+    const dependencies = [
+      planForecast,
+      replacementDate,
+      ...restDays,
+      ...skinReports,
+      ...sessionLogs,
+    ];
+    return memoizePlanDays(plan, countEndedDays(planForecast, nowMs), dependencies, () =>
+      removeReplacedDays(
+        derivePlanDays({ plan, planForecast, restDays, skinReports, sessionLogs, nowMs }),
+        replacementDate,
+      ),
     );
   }
 
@@ -68,9 +71,12 @@ export function getHistoryRecords(records: RecordStore, nowMs: number): HistoryR
     ...Object.values(storedRecords),
     planForecasts,
     records.getRecords('restDay'),
-    planForecasts.reduce((total, forecast) => total + countEndedDays(forecast, nowMs), 0),
   ];
-  return memoizeHistory(records, dependencies, () => ({
+  const endedDayCount = planForecasts.reduce(
+    (total, forecast) => total + countEndedDays(forecast, nowMs),
+    0,
+  );
+  return memoizeHistory(records, endedDayCount, dependencies, () => ({
     ...storedRecords,
     planDays: listPlanDays(records, nowMs),
   }));

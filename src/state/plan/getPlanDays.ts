@@ -32,13 +32,8 @@ export function getPlanDays(
   if (!planForecast) return NO_DAYS;
   const adjustmentRecords = getAdjustmentRecords(records);
   const replacementDate = getReplacementDate(plan, planForecast, records.getRecords('plan'));
-  const dependencies = [
-    planForecast,
-    replacementDate,
-    countEndedDays(planForecast, nowMs),
-    ...Object.values(adjustmentRecords),
-  ];
-  return memoizePlanDays(plan, dependencies, () =>
+  const dependencies = [planForecast, replacementDate, ...Object.values(adjustmentRecords)];
+  return memoizePlanDays(plan, countEndedDays(planForecast, nowMs), dependencies, () =>
     removeReplacedDays(
       derivePlanDays({ ...adjustmentRecords, plan, planForecast, nowMs }),
       replacementDate,

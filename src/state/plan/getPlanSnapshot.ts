@@ -29,7 +29,7 @@ export function getPlanSnapshot(
   if (!planForecast) return null;
   const planDays = getPlanDays(records, plan, nowMs, planForecast);
   const todayDate = getPlanLocalDate(planForecast, nowMs);
-  return memoizeSnapshot(plan, [planDays, todayDate], () => {
+  return memoizeSnapshot(plan, todayDate, [planDays], () => {
     const status = getPlanStatus(plan, planForecast, nowMs);
     const today = status === 'active' ? findTodayPlanDay(planDays, planForecast, nowMs) : null;
     return { plan, planForecast, planDays, status, todayDate, today };
