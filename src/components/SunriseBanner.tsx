@@ -7,16 +7,26 @@ import { RADII, SPACING } from '../constants/metrics';
 import { AppText } from './ui/AppText';
 import { useThemeTokens } from './ui/useThemeTokens';
 
-const ARTWORK_WIDTH = 132;
-const ARTWORK_HEIGHT = 120;
+const ARTWORK_SIZE = 180;
+
+interface SunriseBannerProps {
+  overline: string;
+  title: string;
+  /** Takes some of the free height of a `ScreenFrame`. */
+  isFlexible?: boolean;
+}
 
 /** A sheet's headline, beside a sun that rises from the lower corner. */
-export function SunriseBanner({ overline, title }: { overline: string; title: string }) {
+export function SunriseBanner({ overline, title, isFlexible }: SunriseBannerProps) {
   const { scheme, colors } = useThemeTokens();
   return (
-    <LinearGradient colors={HERO_GRADIENTS[scheme].champagne} style={styles.banner}>
+    <LinearGradient
+      colors={HERO_GRADIENTS[scheme].champagne}
+      style={[styles.banner, isFlexible && styles.flexible]}
+    >
       <View aria-hidden style={styles.artwork}>
-        <Svg width={ARTWORK_WIDTH} height={ARTWORK_HEIGHT}>
+        <Svg width={ARTWORK_SIZE} height={ARTWORK_SIZE} viewBox="-48 -60 180 180">
+          <Circle cx={88} cy={92} r={116} fill={colors.heroOrb} opacity={0.6} />
           <Circle cx={88} cy={92} r={84} fill={colors.heroOrb} />
           <Circle cx={88} cy={92} r={58} fill={colors.heroOrb} />
           <Path d="M56 92a32 32 0 0 1 64 0z" fill={ARTWORK_COLORS.sunDeep} />
@@ -39,7 +49,7 @@ export function SunriseBanner({ overline, title }: { overline: string; title: st
 
 const styles = StyleSheet.create({
   banner: {
-    minHeight: ARTWORK_HEIGHT,
+    minHeight: 120,
     justifyContent: 'center',
     gap: SPACING.tiny,
     paddingHorizontal: SPACING.card,
@@ -47,6 +57,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card + 6,
     overflow: 'hidden',
   },
+  flexible: { flexGrow: 1, maxHeight: 200 },
   artwork: { position: 'absolute', right: 0, bottom: 0 },
-  title: { marginRight: ARTWORK_WIDTH / 2 },
+  title: { marginRight: 72 },
 });

@@ -1,12 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { SPACING } from '../../constants/metrics';
 import { useAppState } from '../../state/AppStateContext';
 import { updateSettings } from '../../state/settings/updateSettings';
+import { SunriseBanner } from '../SunriseBanner';
 import { ActionButton } from '../ui/ActionButton';
-import { AppText } from '../ui/AppText';
-import { FlexColumn } from '../ui/Flex';
 import { ScreenFrame } from '../ui/ScreenFrame';
 import { SurfaceCard } from '../ui/SurfaceCard';
 import { type ListPoint, PointList } from './PointList';
@@ -59,12 +57,7 @@ export function AdultConfirmation({ header, onDecline, onConfirmed }: AdultConfi
   );
   return (
     <ScreenFrame header={header} footer={footer}>
-      <FlexColumn gap="small" style={{ marginBottom: SPACING.small }}>
-        <AppText role="heading" variant="display">
-          Before you start
-        </AppText>
-        <AppText color="secondaryText">Sunpace is for adults. Three things to know.</AppText>
-      </FlexColumn>
+      <SunriseBanner isFlexible overline="For adults only" title="Before you start" />
       <SurfaceCard>
         <PointList points={NOTICE_POINTS} />
       </SurfaceCard>

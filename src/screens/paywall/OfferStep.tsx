@@ -109,6 +109,7 @@ export function OfferStep({ flow, offeringsQuery, preferredId, onSelect }: Offer
   return (
     <ScreenFrame header={<ScreenHeader kind="sheet" accessory={restoreButton} />} footer={footer}>
       <SunriseBanner
+        isFlexible
         overline={entitlement ? `Your ${endedPeriod} ended` : 'Sunpace subscription'}
         title={entitlement ? 'Pick up where you left off' : 'A plan made for your skin'}
       />

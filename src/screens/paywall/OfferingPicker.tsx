@@ -72,8 +72,8 @@ function OfferingCard({ offering, savingPercent, isSelected, onSelect }: Offerin
         color={isSelected ? 'action' : 'controlBorder'}
       />
       <FlexColumn fill gap="none">
-        <FlexRow wrap justify="space-between" gap="none" style={styles.line}>
-          <FlexRow wrap gap="none" style={styles.line}>
+        <FlexRow wrap justify="space-between" gap="tiny">
+          <FlexRow wrap gap="small" style={styles.name}>
             <AppText variant="bodyStrong">{PRODUCT_NAMES[productId]}</AppText>
             {savingPercent ? <StatusChip tone="success" label={`Save ${savingPercent}%`} /> : null}
           </FlexRow>
@@ -102,6 +102,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
     boxShadow: CARD_SHADOW,
   },
-  line: { flexShrink: 1, columnGap: SPACING.small - 2 },
+  name: { flexShrink: 1 },
   period: { flexShrink: 0 },
 });

@@ -56,7 +56,7 @@ export function PaywallScreen() {
   if (prerequisite?.step === 'signIn') {
     return (
       <SignInFlow
-        title="First, your account"
+        title="One step to your plan"
         onSignedIn={() => startRequest(prerequisite.request)}
         onCancel={resetFlow}
       />

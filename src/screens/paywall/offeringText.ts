@@ -36,5 +36,5 @@ export function describeRenewal({ productId, priceLabel, trialDays }: Offering):
     trialDays === null
       ? `${price}, charged today.`
       : `${formatCount(trialDays, 'day')} free, then ${price}.`;
-  return `${charge} Renews automatically unless you cancel in the store at least 24 hours before.`;
+  return `${charge} Renews automatically unless you cancel at least 24 hours before the period ends.`;
 }
