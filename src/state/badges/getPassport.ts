@@ -15,7 +15,7 @@ export function getPassport(
   const history = getHistoryRecords(records, nowMs);
   const badgeUnlocks = records.getRecords('badgeUnlock');
   const today = getLocalDate(nowMs, utcOffsetMinutes);
-  return memoizePassport(records, [history, badgeUnlocks, today, utcOffsetMinutes], () =>
+  return memoizePassport(history, today, [badgeUnlocks, utcOffsetMinutes], () =>
     summarizePassport({ ...history, badgeUnlocks, nowMs, utcOffsetMinutes }),
   );
 }
