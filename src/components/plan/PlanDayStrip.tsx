@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { RADII } from '../../constants/metrics';
 import type { PlanDay } from '../../schemas/plan';
 import { formatDate } from '../format/dateFormat';
 import { AppText } from '../ui/AppText';
@@ -24,7 +25,7 @@ export function PlanDayStrip({ planDays, todayDate, isOnHero = false }: PlanDayS
     )
     .join(', ');
   return (
-    <FlexRow accessible role="img" accessibilityLabel={description} gap="tiny">
+    <FlexRow accessible role="img" accessibilityLabel={description} gap="small">
       {planDays.map(({ id, date, status }) => (
         <FlexColumn key={id} fill align="center" gap="tiny" style={styles.column}>
           <View
@@ -48,12 +49,11 @@ export function PlanDayStrip({ planDays, todayDate, isOnHero = false }: PlanDayS
 }
 
 const styles = StyleSheet.create({
-  column: { maxWidth: 48 },
+  column: { maxWidth: 44 },
   mark: {
     width: '100%',
-    maxWidth: 40,
     aspectRatio: 1,
-    borderRadius: 20,
+    borderRadius: RADII.round,
     alignItems: 'center',
     justifyContent: 'center',
   },

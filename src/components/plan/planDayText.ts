@@ -5,7 +5,7 @@ export const REST_REASON_TEXTS: Record<RestReason, string> = {
   tooWeak: 'The sun is too weak to tan: it doesn’t hold UV\u00A03 for ten minutes.',
   tooStrong: 'The sun is too strong, or would be if the cloud cleared.',
   noWindowLeft: 'The day’s gentler sun was already over when it was planned.',
-  burn: 'Your skin was burned, so it rests that day and the next.',
+  burn: 'Burned skin needs two days out of the sun.',
   chosen: 'You chose to rest. The plan carries on from where you were.',
 };
 

@@ -121,7 +121,7 @@ describe('windows', () => {
 
 describe('the stored record', () => {
   const forecast = buildForecast({ uv: createBellUv(6.3), clearSkyUv: createBellUv(7.2) });
-  const { records, getDate, getTime } = createPlanScenario({ forecast, days: 7 });
+  const { records, getTime } = createPlanScenario({ forecast, days: 7 });
 
   it('passes its schema unchanged', () => {
     expect(planForecastSchema.parse(records.planForecast)).toEqual(records.planForecast);

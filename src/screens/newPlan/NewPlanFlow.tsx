@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
 
 import { describeError } from '../../components/describeError';
 import { ActionButton } from '../../components/ui/ActionButton';
@@ -32,6 +33,11 @@ export function NewPlanFlow({ skinProfile, tanLevel, minTargetShade }: NewPlanFl
   });
   const draft = useDraftSnapshot(request.data);
   const recoveryAction = useRecoveryAction(request.error, request.reset);
+
+  // The iOS back swipe would leave the screen from a later step and discard the form.
+  const navigation = useNavigation();
+  const isOnForm = !isChoosingDestination && !draft;
+  useEffect(() => navigation.setOptions({ gestureEnabled: isOnForm }), [navigation, isOnForm]);
 
   if (isChoosingDestination) {
     return (

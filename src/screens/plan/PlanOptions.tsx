@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
 import { useOpenPaidRoute } from '../../components/access/useOpenPaidRoute';
@@ -16,6 +17,7 @@ interface PlanOptionsProps {
 
 export function PlanOptions({ snapshot, onDeleted }: PlanOptionsProps) {
   const appState = useAppState();
+  const router = useRouter();
   const openPaidRoute = useOpenPaidRoute();
   const showToast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -35,6 +37,13 @@ export function PlanOptions({ snapshot, onDeleted }: PlanOptionsProps) {
             icon="timer-outline"
             title="Start a single session"
             onPress={() => openPaidRoute('/session')}
+          />
+        )}
+        {snapshot.status === 'active' && !snapshot.today && (
+          <ListRow
+            icon="flame-outline"
+            title="I’m burned"
+            onPress={() => router.push('/report-burn')}
           />
         )}
         <ListRow

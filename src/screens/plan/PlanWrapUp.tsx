@@ -9,7 +9,8 @@ import { useRecords } from '../../state/records/useRecords';
 
 function describeOutcome({ plan, status }: PlanSnapshot, tanLevel: number, doneDayCount: number) {
   if (status === 'abandoned') return 'You replaced this plan with a newer one.';
-  if (tanLevel >= plan.targetShade) return 'You reached your target. Keep the sunscreen on.';
+  if (tanLevel >= plan.targetShade)
+    return 'You reached your target. Tanned skin still burns, so keep using sunscreen.';
   if (doneDayCount === 0) return 'No sessions this time. Your next plan starts gently, as always.';
   return 'A tan can keep developing for a few days, so give your skin a break.';
 }
