@@ -4,8 +4,9 @@ import { createLocalClimate } from './climate/localClimate';
 import { type LocalDay, type LocalHour, listLocalDays } from './localHours';
 import { createModelWeather, type Weather } from './modelWeather';
 import type { ForecastLocation } from './resolveLocation';
-import { calculateClearSkyUv, calculateCosZenith, calculateSunDistanceAu } from './solarRadiation';
+import { calculateClearSkyUv } from './solarRadiation';
 import type { PointSeries } from './store/readPointSeries';
+import { calculateSunDistanceAu, createCosZenithCurve } from './sunPosition';
 import { calculateSunTimes } from './sunTimes';
 
 function getMiddayTime({ date, hours }: LocalDay): number {
@@ -22,6 +23,7 @@ function buildHours(
   const climate = createLocalClimate(location, location.elevationM ?? 0);
   const getModelWeather =
     series && createModelWeather(series, { ...location, elevationM }, climate);
+  const getCosZenith = createCosZenithCurve(location);
   const estimateWeather = (timeMs: number): Weather => ({
     ozoneDu: climate.getOzoneDu(timeMs),
     snowDepthM: 0,
@@ -33,7 +35,7 @@ function buildHours(
     const modelWeather = getModelWeather?.(timeMs);
     const { ozoneDu, snowDepthM, tempC, cloudFactor } = modelWeather ?? estimateWeather(timeMs);
     const clearSkyUv = calculateClearSkyUv({
-      cosZenith: calculateCosZenith(location, timeMs),
+      cosZenith: getCosZenith(timeMs),
       sunDistanceAu: calculateSunDistanceAu(timeMs),
       ozoneDu,
       elevationM,

@@ -3,7 +3,7 @@ import type { Coordinates } from '../../../src/schemas/common';
 import { correctForElevation } from './climate/lapseRate';
 import type { LocalClimate } from './climate/localClimate';
 import { calculateCloudFactor, calculateMeanClearSkyShortwave } from './solarRadiation';
-import { getIntervalStartHour } from './store/modelRun';
+import { getIntervalStartHour, type StepField } from './store/modelRun';
 import type { PointSeries, PointStep } from './store/readPointSeries';
 
 export interface Weather {
@@ -15,9 +15,9 @@ export interface Weather {
 }
 
 interface Interval {
-  startTimeMs: number;
-  endTimeMs: number;
-  /** Absent if the run lacks the step at `startTimeMs` or a value of it. */
+  /** Hours after the run time. */
+  startHour: number;
+  /** Absent if the run lacks the step at `startHour` or a value of it. */
   startStep: PointStep | undefined;
   endStep: PointStep;
   /** Null when the sun is too low for shortwave to say anything about cloud. */
@@ -63,14 +63,20 @@ function listUsableIntervals(series: PointSeries, { lat, lon }: Coordinates): In
         ? null
         : calculateCloudFactor(endStep.shortwave / clearSkyShortwave);
     const startStep = hasStartStep ? previousStep : undefined;
-    return { startTimeMs, endTimeMs, startStep, endStep, cloudFactor };
+    return { startHour, startStep, endStep, cloudFactor };
   });
 }
 
-/** An hour on the boundary of two intervals takes their mean. */
-function averageCloudFactors(intervals: Interval[]): number {
-  const factors = intervals.flatMap(({ cloudFactor }) => cloudFactor ?? []);
-  return factors.length === 0 ? 1 : factors.reduce((sum, value) => sum + value) / factors.length;
+/** An instant on the boundary of two intervals takes their mean. */
+function averageCloudFactors(before: Interval | undefined, after: Interval | undefined): number {
+  const factorBefore = before?.cloudFactor ?? after?.cloudFactor ?? 1;
+  return (factorBefore + (after?.cloudFactor ?? factorBefore)) / 2;
+}
+
+function interpolateField(interval: Interval, field: StepField, hour: number): number {
+  const { startHour, endStep, startStep = endStep } = interval;
+  const fraction = (hour - startHour) / (endStep.stepHour - startHour);
+  return startStep[field] + (endStep[field] - startStep[field]) * fraction;
 }
 
 /** Returns the run's weather at a point as a function of time; null where the run has none. */
@@ -79,26 +85,29 @@ export function createModelWeather(
   point: Coordinates & { elevationM: number },
   climate: LocalClimate,
 ): (timeMs: number) => Weather | null {
-  const intervals = listUsableIntervals(series, point);
+  const intervalsByHour = new Map<number, Interval>();
+  for (const interval of listUsableIntervals(series, point)) {
+    for (let hour = interval.startHour; hour < interval.endStep.stepHour; hour++) {
+      intervalsByHour.set(hour, interval);
+    }
+  }
   return (timeMs) => {
-    const coveringIntervals = intervals.filter(
-      ({ startTimeMs, endTimeMs }) => startTimeMs <= timeMs && timeMs <= endTimeMs,
-    );
-    const [interval] = coveringIntervals;
+    const hour = (timeMs - series.runTimeMs) / HOUR_MS;
+    const before = intervalsByHour.get(Math.ceil(hour) - 1);
+    const after = intervalsByHour.get(Math.floor(hour));
+    const interval = before ?? after;
     if (!interval) return null;
-    const { startTimeMs, endTimeMs, startStep, endStep } = interval;
-    const remainingFraction = (endTimeMs - timeMs) / (endTimeMs - startTimeMs);
-    const interpolateField = (field: keyof PointStep) =>
-      endStep[field] + ((startStep ?? endStep)[field] - endStep[field]) * remainingFraction;
-    // With only its end known, an interval follows the typical daily course.
-    const modelTempC = startStep
-      ? interpolateField('tempC')
-      : endStep.tempC + climate.getTempC(timeMs) - climate.getTempC(endTimeMs);
+    let tempC = interpolateField(interval, 'tempC', hour);
+    if (!interval.startStep) {
+      // With only its end known, an interval follows the typical daily course.
+      const endTimeMs = series.runTimeMs + interval.endStep.stepHour * HOUR_MS;
+      tempC += climate.getTempC(timeMs) - climate.getTempC(endTimeMs);
+    }
     return {
-      ozoneDu: interpolateField('ozoneDu'),
-      snowDepthM: interpolateField('snowDepthM'),
-      tempC: correctForElevation(modelTempC, series.orographyM, point.elevationM),
-      cloudFactor: averageCloudFactors(coveringIntervals),
+      ozoneDu: interpolateField(interval, 'ozoneDu', hour),
+      snowDepthM: interpolateField(interval, 'snowDepthM', hour),
+      tempC: correctForElevation(tempC, series.orographyM, point.elevationM),
+      cloudFactor: averageCloudFactors(before, after),
     };
   };
 }

@@ -31,6 +31,8 @@ export const forecastRoutes: FastifyPluginAsyncZod = async (server) => {
         querystring: forecastQuerySchema,
         response: { 200: forecastSchema, 400: apiErrorSchema },
       },
+      // Validating 360 computed hours would cost more than computing them; tests check the schema.
+      serializerCompiler: () => (body) => JSON.stringify(body),
     },
     async (request) => {
       const nowMs = server.clock.getTime();

@@ -1,10 +1,6 @@
 import { expect, test } from 'vitest';
 
-import {
-  calculateClearSkyUv,
-  calculateCloudFactor,
-  calculateSunDistanceAu,
-} from './solarRadiation';
+import { calculateClearSkyUv, calculateCloudFactor } from './solarRadiation';
 
 const OVERHEAD_SUN = { cosZenith: 1, sunDistanceAu: 1, ozoneDu: 300, elevationM: 0, snowDepthM: 0 };
 const calculateGain = (change) =>
@@ -24,11 +20,6 @@ test('UV rises by 5 percent per kilometre', () => {
 
 test('full snow cover raises UV by 26 percent', () => {
   expect(calculateGain({ snowDepthM: 1 })).toBeCloseTo(1.26);
-});
-
-test('the sun is nearest in January and farthest in July', () => {
-  expect(calculateSunDistanceAu(Date.UTC(2027, 0, 3))).toBeCloseTo(0.9833, 3);
-  expect(calculateSunDistanceAu(Date.UTC(2027, 6, 5))).toBeCloseTo(1.0167, 3);
 });
 
 test.each([

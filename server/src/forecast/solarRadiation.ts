@@ -1,7 +1,6 @@
-import { getPosition } from 'suncalc';
-
-import { DAY_MS, HOUR_MS } from '../../../src/engine/time';
+import { HOUR_MS } from '../../../src/engine/time';
 import type { Coordinates } from '../../../src/schemas/common';
+import { calculateSunDistanceAu, createCosZenithCurve } from './sunPosition';
 
 export interface ClearSkyConditions {
   /** The cosine of the solar zenith angle. */
@@ -12,25 +11,12 @@ export interface ClearSkyConditions {
   snowDepthM: number;
 }
 
-const PERIHELION_TIME_MS = Date.UTC(2000, 0, 4);
-const ANOMALISTIC_YEAR_MS = 365.2596 * DAY_MS;
-const ORBIT_ECCENTRICITY = 0.0167;
-
 const SHORTWAVE_GAIN_PER_KM = 0.03;
 
 const GROUND_ALBEDO = 0.09;
 const SNOW_ALBEDO = 0.9;
 /** The depth at which snow hides the ground. */
 const FULL_SNOW_COVER_DEPTH_M = 0.05;
-
-export function calculateCosZenith({ lat, lon }: Coordinates, timeMs: number): number {
-  return Math.sin((getPosition(new Date(timeMs), lat, lon).altitude * Math.PI) / 180);
-}
-
-export function calculateSunDistanceAu(timeMs: number): number {
-  const meanAnomaly = (2 * Math.PI * (timeMs - PERIHELION_TIME_MS)) / ANOMALISTIC_YEAR_MS;
-  return 1 - ORBIT_ECCENTRICITY * Math.cos(meanAnomaly);
-}
 
 function calculateSnowFactor(snowDepthM: number): number {
   const snowCover = Math.min(1, snowDepthM / FULL_SNOW_COVER_DEPTH_M);
@@ -61,9 +47,10 @@ export function calculateMeanClearSkyShortwave(
   endTimeMs: number,
 ): number {
   const sampleIntervalMs = HOUR_MS / 2;
+  const getCosZenith = createCosZenithCurve(point);
   let sum = 0;
   for (let time = startTimeMs + sampleIntervalMs / 2; time < endTimeMs; time += sampleIntervalMs) {
-    sum += calculateClearSkyShortwave(calculateCosZenith(point, time));
+    sum += calculateClearSkyShortwave(getCosZenith(time));
   }
   const sampleCount = (endTimeMs - startTimeMs) / sampleIntervalMs;
   const elevationFactor = 1 + (SHORTWAVE_GAIN_PER_KM * point.elevationM) / 1000;

@@ -95,16 +95,15 @@ export function createPointSeriesReader(database: Database) {
     const [tile] = await query.execute({ lat, lon, oldestTime, now: new Date(nowMs) });
     if (!tile) return null;
     const sampleLayer = createSampler(decompressTile(tile.samples), tile.row, tile.column);
-    const steps = tile.stepHours.map((stepHour, stepIndex) => {
-      const sampleField = (field: StepField) => sampleLayer(field, getLayerIndex(stepIndex, field));
-      return {
-        stepHour,
-        ozoneDu: sampleField('ozoneDu'),
-        shortwave: sampleField('shortwave'),
-        tempC: sampleField('tempC'),
-        snowDepthM: sampleField('snowDepthM'),
-      };
-    });
+    const sampleField = (field: StepField, stepIndex: number) =>
+      sampleLayer(field, getLayerIndex(stepIndex, field));
+    const steps = tile.stepHours.map((stepHour, stepIndex) => ({
+      stepHour,
+      ozoneDu: sampleField('ozoneDu', stepIndex),
+      shortwave: sampleField('shortwave', stepIndex),
+      tempC: sampleField('tempC', stepIndex),
+      snowDepthM: sampleField('snowDepthM', stepIndex),
+    }));
     const orographyM = sampleLayer('orographyM', OROGRAPHY_LAYER_INDEX);
     return { runTimeMs: tile.runTime.getTime(), isSynthetic: tile.isSynthetic, orographyM, steps };
   };
