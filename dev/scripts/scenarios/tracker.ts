@@ -3,7 +3,8 @@ import {
   buildRednessReport,
   buildSessionLog,
 } from '../../../test/helpers/buildHistoryRecords';
-import type { LaunchOptions } from '../../client/launchOptions';
+import type { ApiFault } from '../../client/apiMonitor';
+import { DEFAULT_EMAIL, type LaunchOptions } from '../../client/launchOptions';
 import { FULL_HISTORY } from '../../client/sampleHistory';
 import type { Scenario } from '../screenshots/Scenario';
 
@@ -15,6 +16,19 @@ const options: LaunchOptions = {
 };
 const selectThursday: Scenario['prepare'] = (page) =>
   page.getByRole('button', { name: /^Thursday 17 June/ }).click();
+
+function signInWithSyncFault(fault: ApiFault): Scenario['prepare'] {
+  return async (page, controls) => {
+    await controls.setApiFault('/sync', fault);
+    await page.getByRole('button', { name: 'Sign in to see my history' }).click();
+    await page.getByLabel('Email address').fill(DEFAULT_EMAIL);
+    await page.getByRole('button', { name: 'Send code' }).click();
+    const codeField = page.getByLabel('6-digit code');
+    await codeField.waitFor();
+    const [message] = await controls.getMail();
+    await codeField.fill(message?.subject.slice(0, 6) ?? '');
+  };
+}
 
 export const scenarios: Scenario[] = [
   { name: 'tracker-day', route, options, prepare: selectThursday },
@@ -57,4 +71,6 @@ export const scenarios: Scenario[] = [
   },
   { name: 'tracker-empty', route },
   { name: 'tracker-today', route, options },
+  { name: 'tracker-loading', route, prepare: signInWithSyncFault('noResponse') },
+  { name: 'tracker-offline', route, prepare: signInWithSyncFault('networkError') },
 ];

@@ -19,6 +19,14 @@ export function DeleteButton({ noun, qualifier, consequences, onDelete }: Delete
   const showToast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const name = noun.toLowerCase();
+
+  // The record's row, and the sheet with it, unmounts before the write ends.
+  const deleteAndReport = () =>
+    onDelete().then(
+      () => showToast(`${noun} deleted`),
+      () => showToast('The deletion isn’t saved yet. Free up some space on your phone.'),
+    );
+
   return (
     <>
       <IconButton
@@ -34,7 +42,7 @@ export function DeleteButton({ noun, qualifier, consequences, onDelete }: Delete
           title={`Delete this ${name}?`}
           message={`${consequences} This can’t be undone.`}
           confirmLabel={`Delete ${name}`}
-          onConfirm={() => onDelete().then(() => showToast(`${noun} deleted`))}
+          onConfirm={deleteAndReport}
           onDismiss={() => setIsConfirming(false)}
         />
       )}

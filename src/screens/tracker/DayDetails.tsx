@@ -19,7 +19,7 @@ export function DayDetails({ day, today }: { day: DaySummary; today: string }) {
         <EntryCard
           icon="moon"
           title="Rest day"
-          subtitle="Time for your skin to recover. Your streak holds."
+          subtitle="Your skin recovers and your streak holds."
         />
       )}
       {sessionLogs.map((log) => (

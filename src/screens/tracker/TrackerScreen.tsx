@@ -1,9 +1,10 @@
-import { formatMinutes } from '../../components/format/quantityFormat';
+import { AppText } from '../../components/ui/AppText';
 import { FlexRow } from '../../components/ui/Flex';
 import { HeroHeader, HeroTitle } from '../../components/ui/HeroHeader';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { StatFigure } from '../../components/ui/StatFigure';
 import { SurfaceCard } from '../../components/ui/SurfaceCard';
+import { SPACING } from '../../constants/metrics';
 import { useAppState } from '../../state/AppStateContext';
 import { useIsRestoringHistory } from '../../state/sync/useIsRestoringHistory';
 import { DayDetails } from './DayDetails';
@@ -38,9 +39,12 @@ export function TrackerScreen() {
   return (
     <ScreenFrame hero={<TrackerHero calendar={calendar} />} onRefresh={sync.syncRecords}>
       <HistoryNotice />
-      <SurfaceCard>
+      <SurfaceCard style={{ gap: SPACING.tiny, paddingVertical: SPACING.item }}>
+        <AppText variant="overline" color="secondaryText">
+          Week’s totals
+        </AppText>
         <FlexRow wrap align="flex-start">
-          <StatFigure label="Week total" value={formatMinutes(week.totalMinutes)} />
+          <StatFigure label="Minutes" value={String(week.totalMinutes)} />
           <StatFigure label="Sessions" value={String(week.sessionCount)} />
           <StatFigure label="SPF use" value={formatSpfRate(week.spfRate)} />
           <StatFigure label="Check-ins" value={String(week.checkInCount)} />

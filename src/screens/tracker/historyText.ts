@@ -1,5 +1,6 @@
 import { formatDate } from '../../components/format/dateFormat';
 import { formatCount } from '../../components/format/quantityFormat';
+import { formatPlanPeriod } from '../../components/plan/planText';
 import { toWholeMinutes } from '../../engine/history/dailyTotals';
 import type { DaySummary } from '../../engine/history/weekSummary';
 import { addDaysToDate } from '../../engine/time';
@@ -16,12 +17,8 @@ export function formatSideDuration(seconds: number): string {
 
 /** "14–20 Jun" or "28 Jun – 4 Jul", with the year if it is not that of `today`. */
 export function formatWeekRange(startDate: string, today: string): string {
-  const endDate = addDaysToDate(startDate, 6);
-  const isCurrentYear = endDate.slice(0, 4) === today.slice(0, 4);
-  const endText = formatDate(endDate, isCurrentYear ? 'dayMonth' : 'dayMonthYear');
-  return startDate.slice(0, 7) === endDate.slice(0, 7)
-    ? `${Number(startDate.slice(8))}–${endText}`
-    : `${formatDate(startDate, 'dayMonth')} – ${endText}`;
+  const isCurrentYear = addDaysToDate(startDate, 6).slice(0, 4) === today.slice(0, 4);
+  return formatPlanPeriod({ startDate, days: 7 }, isCurrentYear ? 'dayMonth' : 'dayMonthYear');
 }
 
 export function getPlannedMinutes({ pendingPlanDay }: DaySummary): number {

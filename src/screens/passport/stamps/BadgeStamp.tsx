@@ -38,7 +38,7 @@ const STAMPS: Record<BadgeCode, { Artwork: ComponentType<StampArtworkProps>; ang
   check_ins_5: { Artwork: CheckInsStamp, angle: 4 },
 };
 
-const LOCKED_OPACITY = 0.75;
+const LOCKED_OPACITY = 0.65;
 
 interface BadgeStampProps {
   code: BadgeCode;
@@ -61,7 +61,7 @@ export const BadgeStamp = memo(function BadgeStamp({ code, unlockDate, size }: B
         width={size}
         height={size}
         viewBox={`0 0 ${STAMP_CANVAS_SIZE} ${STAMP_CANVAS_SIZE}`}
-        color={unlockDate ? STAMP_INK_COLORS[code][scheme] : colors.controlBorder}
+        color={unlockDate ? STAMP_INK_COLORS[code][scheme] : colors.secondaryText}
       >
         <G
           fill="none"

@@ -52,7 +52,7 @@ export function SixtyMinutesStamp({ dateText }: StampArtworkProps) {
       <StampText y={83} size={11.5}>
         MINUTES
       </StampText>
-      <StampText y={95} size={7.5}>
+      <StampText y={93} size={7}>
         {dateText}
       </StampText>
     </>

@@ -68,10 +68,10 @@ export function SpfHeroStamp({ dateText, paperColor }: StampArtworkProps) {
         SPF HERO
       </StampText>
       <TintedShape d="M35 67a26 22 0 0 1 50 0q-8-5-16 0-9-5-18 0-8-5-16 0z" />
-      <InkShape d="M60 51q-8 5-9 16 9-5 18 0-1-11-9-16z" />
-      <Path d="M60 47v35M42 83q18-4 36 0" />
+      <InkShape d="M60 50q-8 5-9 17 9-5 18 0-1-12-9-17z" />
+      <Path d="M60 47v32M42 81q18-4 36 0" />
       <InkShape d={createSparklePath(29, 51, 4) + createSparklePath(91, 51, 4)} />
-      <StampText y={94} size={7.5}>
+      <StampText y={91} size={7}>
         {dateText}
       </StampText>
     </>
