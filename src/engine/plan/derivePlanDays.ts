@@ -22,7 +22,9 @@ function toPlanReport(report: SkinReport, plan: PlanRecords['plan']): PlanReport
   const timeMs = Date.parse(report.createdAt);
   const belongsToPlan =
     report.planId === null ? timeMs > Date.parse(plan.createdAt) : report.planId === plan.id;
-  return { ...report, timeMs, isDuringPlan: belongsToPlan && report.date >= plan.startDate };
+  const { date, redness, evenness, tanLevel } = report;
+  const isDuringPlan = belongsToPlan && date >= plan.startDate;
+  return { date, redness, evenness, tanLevel, timeMs, isDuringPlan };
 }
 
 /** Reverts a forecast change that arrived after the day's done session had started. */

@@ -25,12 +25,16 @@ function createProjectedLog(day: PlanDay, timeMs: number): SessionLog {
   };
 }
 
-/** Adds `doseLimited` to the days whose daily limit is lowered by earlier redness. */
+/**
+ * Adds `doseLimited` to the days whose daily limit is lowered by earlier redness.
+ * `calculateDailyDose` alone decides which dates are session days.
+ */
 export function markDoseLimitedDays(
   planDays: readonly PlanDay[],
   baselineDays: readonly BaselineDay[],
   records: Omit<DailyDoseInput, 'date'>,
 ): PlanDay[] {
+  if (records.skinReports.every(({ redness }) => redness === 0)) return [...planDays];
   const sessionLogs = [...records.sessionLogs];
   return planDays.map((day, dayIndex) => {
     const cutoffTime = baselineDays[dayIndex]?.reportCutoffTime;

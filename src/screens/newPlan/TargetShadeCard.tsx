@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { ShadeSwatch } from '../../components/plan/ShadeSwatch';
 import { AppText } from '../../components/ui/AppText';
 import { FlexRow } from '../../components/ui/Flex';
-import { IconGlyph } from '../../components/ui/IconGlyph';
 import { SurfaceCard } from '../../components/ui/SurfaceCard';
 import { useThemeTokens } from '../../components/ui/useThemeTokens';
 import { TAN_SHADE_COLORS } from '../../constants/colors';
@@ -29,7 +28,6 @@ export function TargetShadeCard(props: TargetShadeCardProps) {
     <SurfaceCard>
       <FlexRow wrap justify="space-between" gap="small">
         <ShadeSwatch label="Now" tanLevel={tanLevel} />
-        <IconGlyph name="arrow-forward" size={16} color="secondaryText" />
         <ShadeSwatch label="Target" tanLevel={targetShade} />
       </FlexRow>
       {firstColor && secondColor && (

@@ -6,7 +6,7 @@ import { SurfaceCard } from '../../components/ui/SurfaceCard';
 import { getCurrentTanLevel, getTanLevelSeries } from '../../engine/checkIn/tanLevel';
 import type { PlanSnapshot } from '../../state/plan/getPlanSnapshot';
 import { useRecords } from '../../state/records/useRecords';
-import { PhotoTimeline } from './PhotoTimeline';
+import { CheckInPhotoStrip } from './CheckInPhotoStrip';
 import { TanChart } from './TanChart';
 
 function describeProgress(isActive: boolean, checkInCount: number, remainingShadeCount: number) {
@@ -35,7 +35,7 @@ export function ProgressCard({ snapshot: { plan, status } }: { snapshot: PlanSna
       <AppText variant="caption" color="secondaryText">
         {describeProgress(isActive, checkIns.length, plan.targetShade - tanLevel)}
       </AppText>
-      {checkIns.length > 0 && <PhotoTimeline plan={plan} checkIns={checkIns} />}
+      {checkIns.length > 0 && <CheckInPhotoStrip plan={plan} checkIns={checkIns} />}
     </SurfaceCard>
   );
 }

@@ -10,7 +10,13 @@ import type { Plan } from '../../schemas/plan';
 import { useRecords } from '../../state/records/useRecords';
 
 /** The selfie behind the plan's profile, then its check-in photos. `checkIns` is in date order. */
-export function PhotoTimeline({ plan, checkIns }: { plan: Plan; checkIns: readonly CheckIn[] }) {
+export function CheckInPhotoStrip({
+  plan,
+  checkIns,
+}: {
+  plan: Plan;
+  checkIns: readonly CheckIn[];
+}) {
   const profile = useRecords('skinProfile').find(({ id }) => id === plan.profileId);
   const photos = [
     ...(profile?.photoId ? [{ ...profile, caption: 'Selfie' }] : []),
