@@ -14,12 +14,12 @@ test('check 8: a voice cue and a haptic signal the flip, and the screen has not 
   const app = await renderRunningSession();
   const { cuePlayer, system } = app.services;
   await app.setTime(findPendingAlert(app, 'Time to flip').triggerTime - 2 * SECOND_MS);
-  expect(screen.getByRole('heading', { name: 'Front' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Face up' })).toBeOnTheScreen();
   const [spokenCount, hapticCount] = [cuePlayer.spokenTexts.length, cuePlayer.haptics.length];
 
   await app.advanceTime(4 * SECOND_MS);
 
-  expect(screen.getByRole('heading', { name: 'Back' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Face down' })).toBeOnTheScreen();
   expect(cuePlayer.spokenTexts.slice(spokenCount)).toEqual([
     'Time to flip. Turn over and lie face down.',
   ]);

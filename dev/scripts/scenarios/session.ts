@@ -20,6 +20,15 @@ const CANCUN_SETTINGS = [
   accountSettingsSchema.parse({ id: SETTINGS_ID, manualLocation: LOCATION_PRESETS.cancun }),
 ];
 
+const MORNING_WALK = {
+  id: 'walk',
+  date: '2027-06-15',
+  utcOffsetMinutes: 60,
+  startedAt: '2027-06-15T08:30:00.000Z',
+  durationMinutes: 30,
+  countedDose: 150,
+};
+
 function createBurnReport(date: string) {
   const createdAt = `${date}T18:00:00.000Z`;
   return { id: 'burn', planId: null, date, redness: 2, evenness: null, tanLevel: null, createdAt };
@@ -48,7 +57,7 @@ function createScenario(name: string, steps: Step[], options: LaunchOptions = {}
 
 export const scenarios: Scenario[] = [
   createScenario('start-plan', []),
-  createScenario('start-cut', [], { now: '2027-06-15T12:00:00.000Z' }),
+  createScenario('start-cut', [], { records: { exposureLog: [MORNING_WALK] } }),
   createScenario('start-notifications-denied', [], {
     history: {},
     permissions: { notifications: 'denied' },

@@ -7,7 +7,7 @@ import { SECOND_MS } from '../../engine/time';
 import { useSessionRunner } from '../../state/session/useSessionRunner';
 
 /** Cell widths in em. Fraunces has proportional figures, so each one is centred in its own cell. */
-const DIGIT_WIDTH = 0.66;
+const DIGIT_WIDTH = 0.69;
 const COLON_WIDTH = 0.3;
 const LINE_HEIGHT = 1.15;
 /** A swim can have hours left; longer text shrinks to the width of "00:00". */

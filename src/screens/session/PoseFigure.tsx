@@ -78,7 +78,7 @@ export function PoseFigure({ pose, width }: { pose: Pose; width: number }) {
       <Path d={limbs} stroke={colors.text} strokeWidth={6.5} {...ROUND_STROKE} />
       {pose === 'swim' ? (
         <Path
-          d="M20 64q10-8 20 0t20 0 20 0 20 0 20 0 20 0M40 75q10-8 20 0t20 0 20 0 20 0"
+          d="M20 63q10-8 20 0t20 0 20 0 20 0 20 0 20 0M40 73q10-8 20 0t20 0 20 0 20 0"
           stroke={ARTWORK_COLORS.sea}
           strokeWidth={4.5}
           {...ROUND_STROKE}

@@ -76,7 +76,7 @@ test('opens on a tapped alert that launches the app', async () => {
   await app.setTime(flipAlert.triggerTime);
   await app.tapNotification(flipAlert);
   await app.restartApp();
-  expect(await screen.findByRole('heading', { name: 'Back' })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Face down' })).toBeOnTheScreen();
 });
 
 test('offers the summary of a session that ended while the app was closed, once', async () => {

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { usePathname, useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -74,6 +74,7 @@ function ReapplyBar() {
 /** Above the tabs: the running session, then its unseen summary and a due reapply reminder. */
 export function RunningSessionBar() {
   const view = useSessionView();
+  const isCovered = usePathname() === '/session';
   if (!view) return null;
   if (view.endReason === null) {
     return (
@@ -82,7 +83,7 @@ export function RunningSessionBar() {
         title={describeActivity(view).title}
         subtitle={view.isReapplyDue ? 'Reapply sunscreen' : 'Open session'}
       >
-        <CountdownDigits fontSize={24} />
+        {!isCovered && <CountdownDigits fontSize={24} />}
       </SessionLink>
     );
   }

@@ -57,11 +57,11 @@ export function describeActivity(view: SessionView): { title: string; instructio
   }
   const sunscreenInstruction = view.spfApplied
     ? 'Stay in the shade while it sinks in.'
-    : `Stay in the shade and put on SPF ${view.session.spf}.`;
+    : `Stay in the shade and put on SPF\u00A0${view.session.spf}.`;
   return {
     spf: { title: 'Sunscreen', instruction: sunscreenInstruction },
-    front: { title: 'Front', instruction: 'Lie face up. Never look at the sun.' },
-    back: { title: 'Back', instruction: 'Lie face down.' },
+    front: { title: 'Face up', instruction: 'Time for your front. Never look at the sun.' },
+    back: { title: 'Face down', instruction: 'Time for your back. Stop if your skin feels hot.' },
     coolDown: { title: 'Cool-down', instruction: 'Rest in the shade and drink some water.' },
   }[view.stage];
 }

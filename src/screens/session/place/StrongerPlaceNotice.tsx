@@ -7,7 +7,7 @@ import type { ResolvedPlace } from '../../../engine/session/sessionPlace';
 
 const SOURCE_CLAUSES: Record<PlaceSource, string> = {
   phone: 'Your phone was last in',
-  chosenCity: 'Today is set to',
+  chosenCity: 'You chose',
   destination: 'Your plan is for',
 };
 

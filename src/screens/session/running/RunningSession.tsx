@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { AppText } from '../../../components/ui/AppText';
 import { FlexColumn } from '../../../components/ui/Flex';
+import { NoticeBanner } from '../../../components/ui/NoticeBanner';
 import { ScreenFrame } from '../../../components/ui/ScreenFrame';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { SPACING } from '../../../constants/metrics';
@@ -10,6 +11,7 @@ import type { SessionStage } from '../../../engine/session/progress';
 import { useAlertAccess } from '../../../state/alerts/useAlertAccess';
 import type { SessionView } from '../../../state/session/sessionSnapshot';
 import { useSessionRunner } from '../../../state/session/useSessionRunner';
+import { useStorageProblem } from '../../../state/storage/useStorageProblem';
 import { AlertAccessNotice } from '../AlertAccessNotice';
 import { CountdownDigits } from '../CountdownDigits';
 import { CutNotices } from '../CutNotices';
@@ -22,9 +24,10 @@ import { getSunscreenPrompt } from './sunscreenPrompt';
 import { VoiceToggle } from './VoiceToggle';
 
 const MAX_RING_SIZE = 340;
-const MIN_RING_SIZE = 210;
+const MIN_RING_SIZE = 192;
 /** The header, the instruction and the controls, which stay on screen with the ring. */
 const RESERVED_HEIGHT = 350;
+const PROMPT_HEIGHT = 108;
 
 const NEXT_STAGE_TEXTS: Record<SessionStage, string> = {
   spf: 'Next: sunscreen',
@@ -42,13 +45,14 @@ function describeCountdown({ swimLimit, mode, stage, nextStage }: SessionView): 
 export function RunningSession({ view }: { view: SessionView }) {
   const { recordAction } = useSessionRunner();
   const { problem } = useAlertAccess();
+  const { hasFailedWrite } = useStorageProblem();
   const { width, height } = useWindowDimensions();
   const { title, instruction } = describeActivity(view);
   const prompt = getSunscreenPrompt(view);
   const ringSize = Math.min(
     MAX_RING_SIZE,
     width - 2 * SPACING.section,
-    Math.max(MIN_RING_SIZE, height - RESERVED_HEIGHT),
+    Math.max(MIN_RING_SIZE, height - RESERVED_HEIGHT - (prompt ? PROMPT_HEIGHT : 0)),
   );
   // Until sunscreen is confirmed, the prompt already explains the shorter sides.
   const isCutPending = view.stage === 'spf' && prompt?.message;
@@ -90,13 +94,19 @@ export function RunningSession({ view }: { view: SessionView }) {
         </FlexColumn>
         <StageRing stageDurations={view.stageDurations} size={ringSize}>
           <PoseFigure pose={getPose(view)} width={ringSize * 0.46} />
-          <CountdownDigits fontSize={Math.round(ringSize * 0.22)} />
+          <CountdownDigits fontSize={Math.round(ringSize * 0.21)} />
           <AppText variant="bodyStrong" maxFontSizeMultiplier={1.2}>
             {describeCountdown(view)}
           </AppText>
         </StageRing>
         <StageStrip stageDurations={view.stageDurations} currentStage={view.stage} />
       </FlexColumn>
+      {hasFailedWrite && (
+        <NoticeBanner
+          tone="danger"
+          message="This session isn’t saved on your phone yet. Free up some space and keep Sunpace open."
+        />
+      )}
       {!isCutPending && <CutNotices cuts={view.cuts} />}
       <AlertAccessNotice problem={problem} />
     </ScreenFrame>

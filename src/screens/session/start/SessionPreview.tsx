@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
 import { FlexColumn, FlexRow } from '../../../components/ui/Flex';
@@ -29,6 +29,7 @@ interface SessionPreviewProps {
 
 export function SessionPreview({ check, overline, placeLabel }: SessionPreviewProps) {
   const { scheme } = useThemeTokens();
+  const { width } = useWindowDimensions();
   const { session, withSunscreen, withoutSunscreen } = check;
   const startMs = Date.parse(session.startedAt);
   const uv = interpolateValue(createUvCurve(session.hours), 'clearSkyUv', startMs);
@@ -39,19 +40,19 @@ export function SessionPreview({ check, overline, placeLabel }: SessionPreviewPr
         <AppText variant="overline" align="center">
           {overline}
         </AppText>
-        <PoseFigure pose="front" width={168} />
+        <PoseFigure pose="front" width={width / 2} />
         <FlexColumn gap="tiny" align="center">
           <AppText role="heading" variant="display" align="center">
             {withSunscreen.frontMinutes + withSunscreen.backMinutes} min in the sun
           </AppText>
           <FlexRow gap="tiny">
             <IconGlyph name="location" size={16} />
-            <AppText variant="bodyStrong" align="center">
+            <AppText variant="bodyStrong" align="center" maxFontSizeMultiplier={1.5}>
               {placeLabel}
             </AppText>
           </FlexRow>
-          <AppText variant="caption" align="center">
-            {describeUv(uv)} under a clear sky
+          <AppText variant="caption" align="center" maxFontSizeMultiplier={1.5}>
+            Clear-sky {describeUv(uv)}
           </AppText>
         </FlexColumn>
       </LinearGradient>
@@ -75,7 +76,9 @@ export function SessionPreview({ check, overline, placeLabel }: SessionPreviewPr
 
 const styles = StyleSheet.create({
   hero: {
+    flexGrow: 1,
     alignItems: 'center',
+    justifyContent: 'space-evenly',
     gap: SPACING.item,
     padding: SPACING.gutter,
     borderRadius: RADII.hero,

@@ -15,9 +15,9 @@ import { SPACING } from '../../../constants/metrics';
 import { calculateDailyDose } from '../../../engine/dose/dailyDose';
 import type { SessionEndReason } from '../../../engine/session/progress';
 import { createSessionLog } from '../../../engine/session/sessionLog';
-import { useDoseRecords } from '../../../state/session/useDoseRecords';
 import { useServices } from '../../../state/AppStateContext';
 import type { SessionView } from '../../../state/session/sessionSnapshot';
+import { useDoseRecords } from '../../../state/session/useDoseRecords';
 import { useSessionRunner } from '../../../state/session/useSessionRunner';
 import { CutNotices } from '../CutNotices';
 import { DailyLimitMeter } from '../DailyLimitMeter';
@@ -47,7 +47,8 @@ export function SessionSummary({ view, endReason, onStartAnother }: SessionSumma
   const { formatTime } = useFormatter();
   const goBack = useGoBack();
   const { session } = view;
-  const dose = calculateDailyDose({ ...useDoseRecords(), ...session });
+  const { date, fitzpatrick } = session;
+  const dose = calculateDailyDose({ ...useDoseRecords(), date, fitzpatrick });
   useEffect(markSummarySeen, [markSummarySeen]);
 
   const log = createSessionLog(session, clock.getTime());
