@@ -41,7 +41,7 @@ export const scenarios: Scenario[] = [
   createScenario('result', takePhoto('Undertone')),
   createScenario('no-face', takePhoto('No face found'), { photo: 'no-face' }),
   createScenario('too-dark', takePhoto('The photo is too dark'), { photo: 'too-dark' }),
-  createScenario('offline', takePhoto('needs connection'), { isOffline: true }),
+  createScenario('offline', takePhoto('The photo wasn’t kept'), { isOffline: true }),
   createScenario('subscription-ended', takePhoto('has ended'), {
     apiFaults: { '/skin/analyze': { status: 402, code: 'entitlement_required' } },
   }),
@@ -55,7 +55,7 @@ export const scenarios: Scenario[] = [
           json: { fitzpatrick: 1, undertone: 'cool', tanLevel: 0 },
         }),
       );
-      await takePhoto('Stay in the shade')(page);
+      await takePhoto('Stay in the shade for now')(page);
     },
     { location: 'quito', now: '2027-03-20T17:20:00Z' },
   ),

@@ -40,12 +40,12 @@ export const CREDITS_PAGE: AboutPage = {
         {
           term: 'GeoNames',
           detail:
-            'Place names, positions and elevations from geonames.org, shortened and with some destinations added. CC BY 4.0: creativecommons.org/licenses/by/4.0',
+            'Place names, positions and elevations from geonames.org, shortened and with some destinations added. CC BY 4.0 licence.',
         },
         {
           term: 'Timezone Boundary Builder',
           detail:
-            'Time-zone boundaries, from data © OpenStreetMap contributors. Open Database License: openstreetmap.org/copyright',
+            'Time-zone boundaries, from data © OpenStreetMap contributors. Open Database License.',
         },
       ],
     },

@@ -53,6 +53,9 @@ export function CodeStep({ email, onSignedIn, onChangeAddress }: CodeStepProps) 
   return (
     <>
       <SurfaceCard>
+        <AppText role="heading" variant="title">
+          Check your email
+        </AppText>
         <AppText color="secondaryText" aria-live="polite">
           We sent {resend.isSuccess ? 'a new' : 'a 6-digit'} code to{' '}
           <AppText variant="bodyStrong">{email}</AppText>. It works for 10 minutes.

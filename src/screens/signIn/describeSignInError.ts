@@ -11,7 +11,7 @@ export function describeSignInError(error: unknown): string {
     return 'Signing in needs connection. Check your signal and try again.';
   }
   if (isInvalidCodeError(error)) {
-    return 'Code invalid. Check the newest email, or send a new code.';
+    return 'Code invalid. Use the newest email, or send a new code.';
   }
   if (error instanceof ApiRequestError && error.status === 429 && error.retryAfterSeconds) {
     return `Too many tries. Try again in ${formatMinutes(Math.ceil(error.retryAfterSeconds / 60))}.`;

@@ -67,7 +67,7 @@ export function TipsStep({ header, swatchAction, onOpenCamera }: TipsStepProps) 
         <PointList points={TIPS} />
       </SurfaceCard>
       <AppText variant="caption" color="secondaryText" align="center">
-        Your photo is analysed and discarded. Only this phone keeps a copy.
+        Only this phone ever keeps your photo.
       </AppText>
     </ScreenFrame>
   );

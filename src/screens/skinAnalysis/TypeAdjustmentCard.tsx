@@ -13,6 +13,15 @@ interface TypeAdjustmentCardProps {
   onChange: (fitzpatrick: Fitzpatrick) => void;
 }
 
+function getHint(analyzedType: Fitzpatrick, selectedType: Fitzpatrick): string {
+  if (selectedType < analyzedType) {
+    return `The photo read type ${SKIN_TYPE_NUMERALS[analyzedType]}. A lighter type is the more careful choice.`;
+  }
+  return analyzedType === 1
+    ? 'This is the most sensitive type. Only slide darker if you know that you tan.'
+    : 'A photo can’t tell how you burn. If you burn more easily or have a tan now, slide lighter.';
+}
+
 /** The six-swatch scale, and the slider that moves the analysed type by one step either way. */
 export function TypeAdjustmentCard({
   analyzedType,
@@ -37,9 +46,7 @@ export function TypeAdjustmentCard({
         />
       ) : (
         <AppText variant="caption" color="secondaryText" aria-live="polite">
-          {selectedType < analyzedType
-            ? `The photo read type ${SKIN_TYPE_NUMERALS[analyzedType]}. A lighter type is the more careful choice.`
-            : 'A photo can’t tell how you burn. If you burn more easily than this, or have a tan now, slide one step lighter.'}
+          {getHint(analyzedType, selectedType)}
         </AppText>
       )}
     </SurfaceCard>
