@@ -23,12 +23,18 @@ const BLACK_BODY_COLORS = {
   7500: [1, 1.017, 1.208],
 } as const;
 
-function encodeChannel(value: number): number {
+const LINEAR_STEP_COUNT = 65_535;
+const BYTE_BY_LINEAR_STEP = Uint8ClampedArray.from({ length: LINEAR_STEP_COUNT + 1 }, (_, step) => {
+  const value = step / LINEAR_STEP_COUNT;
   return 255 * (value <= 0.0031308 ? 12.92 * value : 1.055 * value ** (1 / 2.4) - 0.055);
+});
+
+function encodeChannel(value: number): number {
+  return BYTE_BY_LINEAR_STEP[Math.round(Math.max(0, value) * LINEAR_STEP_COUNT)] ?? 255;
 }
 
 export function applyEffects(image: RgbImage, effects: PhotoEffect[]): RgbImage {
-  const pixels = new Uint8ClampedArray(image.pixels.length);
+  const pixels = new Uint8Array(image.pixels.length);
   for (let index = 0; index < image.width * image.height; index++) {
     const point = { x: (index % image.width) + 0.5, y: Math.floor(index / image.width) + 0.5 };
     let color = readLinearPixel(image.pixels, index * 3);
@@ -37,7 +43,7 @@ export function applyEffects(image: RgbImage, effects: PhotoEffect[]): RgbImage 
     pixels[index * 3 + 1] = encodeChannel(color[1]);
     pixels[index * 3 + 2] = encodeChannel(color[2]);
   }
-  return { ...image, pixels: new Uint8Array(pixels.buffer) };
+  return { ...image, pixels };
 }
 
 /** Encodes as a phone does: JPEG with 4:2:0 chroma subsampling. */
@@ -50,7 +56,8 @@ export function encodeJpeg({ width, height, pixels }: RgbImage): Promise<Buffer>
 /** A light of colour `tint` and unchanged luminance, which the camera does not balance. */
 export function createTintEffect(tint: Rgb): PhotoEffect {
   const luminance = calculateLuminance(tint);
-  return (color) => mapChannels((channel) => (color[channel] * tint[channel]) / luminance);
+  const gains = mapChannels((channel) => tint[channel] / luminance);
+  return (color) => [color[0] * gains[0], color[1] * gains[1], color[2] * gains[2]];
 }
 
 export function createTemperatureEffect(kelvin: keyof typeof BLACK_BODY_COLORS): PhotoEffect {
@@ -61,7 +68,7 @@ export function createTemperatureEffect(kelvin: keyof typeof BLACK_BODY_COLORS):
 
 export function createExposureEffect(stops: number): PhotoEffect {
   const gain = 2 ** stops;
-  return (color) => mapChannels((channel) => color[channel] * gain);
+  return (color) => [color[0] * gain, color[1] * gain, color[2] * gain];
 }
 
 function expandTristimulus(value: number): number {

@@ -19,7 +19,9 @@ const BLOTCH_SHIFT = { lightness: -6, a: 1, b: 4 };
 
 function getFaceWeight(face: Face, point: Point): number {
   const center = getPoint(face.landmarks, NOSE_BRIDGE);
-  const distance = Math.hypot((point.x - center.x) / 0.85, (point.y - center.y) / 1.2);
+  const distance = Math.sqrt(
+    ((point.x - center.x) / 0.85) ** 2 + ((point.y - center.y) / 1.2) ** 2,
+  );
   return clampValue((1 - distance / face.eyeSpan) / 0.1, 0, 1);
 }
 
@@ -34,9 +36,10 @@ function createSkinEffect(
     MOUTH_OPENING.map((index) => getPoint(face.landmarks, index)),
   ];
   return (color, point) => {
-    const weight = getFaceWeight(face, point) * getWeight(point);
-    if (weight === 0 || openings.some((opening) => isInsidePolygon(point, opening))) return color;
-    return shiftLab(color, shift, weight);
+    const faceWeight = getFaceWeight(face, point);
+    if (faceWeight === 0 || openings.some((opening) => isInsidePolygon(point, opening)))
+      return color;
+    return shiftLab(color, shift, faceWeight * getWeight(point));
   };
 }
 

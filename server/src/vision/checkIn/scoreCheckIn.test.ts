@@ -2,7 +2,9 @@ import { describe, expect, it } from 'vitest';
 
 import { scoreCheckIn } from './scoreCheckIn';
 
-const NO_CHANGE = { erythema: 0, pigment: 0, patchiness: 0 };
+function buildChange({ erythema = 0, maxErythema = erythema, pigment = 0 }) {
+  return { erythema, maxErythema, pigment, patchiness: 0 };
+}
 
 function buildCheckIn(dayNumber, fields = {}) {
   return { date: `2027-06-0${dayNumber}`, redness: 0, evenness: 3, tanLevel: 2, ...fields };
@@ -10,7 +12,7 @@ function buildCheckIn(dayNumber, fields = {}) {
 
 function scoreChange(change, contextFields = {}) {
   const context = { date: '2027-06-09', profile: { tanLevel: 2 }, previousCheckIns: [] };
-  return scoreCheckIn({ ...context, ...contextFields }, change && { ...NO_CHANGE, ...change });
+  return scoreCheckIn({ ...context, ...contextFields }, change && buildChange(change));
 }
 
 /** Scores one change a day, sending each result back as the app does. */
@@ -58,6 +60,15 @@ describe('redness', () => {
   it('follows a slow rise and a slow recovery', () => {
     const series = scoreSeries([1.5, 1.5, 1.5, -1.5, -1.5].map((erythema) => ({ erythema })));
     expect(series.map(({ redness }) => redness)).toEqual([0, 1, 1, 1, 0]);
+  });
+
+  it('stays red on an equally red morning', () => {
+    const series = scoreSeries([{ erythema: 1, maxErythema: 3 }, {}]);
+    expect(series.map(({ redness }) => redness)).toEqual([1, 1]);
+  });
+
+  it('does not accumulate upper estimates', () => {
+    expect(scoreSeries(Array(6).fill({ maxErythema: 1 })).at(-1).redness).toBe(0);
   });
 
   it('reports a rise after a pale morning', () => {

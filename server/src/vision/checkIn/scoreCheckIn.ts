@@ -7,7 +7,7 @@ const ERYTHEMA_PER_LEVEL = 4;
 /** The index at which redness 1, 2 and 3 begin. The first is a just-visible burn, 2.4 in a*. */
 const REDNESS_THRESHOLDS = [0.6, 1.45, 2.6];
 /** The patchiness at which evenness falls to 2, 1 and 0. */
-const PATCHINESS_THRESHOLDS = [2.2, 3, 5];
+const PATCHINESS_THRESHOLDS = [2, 2.7, 4.5];
 const PIGMENT_PER_LEVEL = 0.1;
 /** The tan level is the mean of this many photos. */
 const TAN_SMOOTHING_COUNT = 3;
@@ -38,6 +38,16 @@ function getPreviousIndex(
   return statedLevel === latestLevel ? latestIndex : statedLevel;
 }
 
+/** The higher of the unbiased sum over the days and the upper estimate since the previous photo. */
+function scoreRedness(previousIndex: number, { erythema, maxErythema }: SkinChange) {
+  const summedIndex = previousIndex + erythema / ERYTHEMA_PER_LEVEL;
+  const maxIndex = Math.max(summedIndex, maxErythema / ERYTHEMA_PER_LEVEL);
+  const redness = countReached(REDNESS_THRESHOLDS, maxIndex);
+  // The index is at least that of its level, so that an equally red morning is red too.
+  const minIndex = REDNESS_THRESHOLDS[redness - 1] ?? MIN_INDEX;
+  return { redness, rednessIndex: clampValue(summedIndex, minIndex, 3) };
+}
+
 /** Adds `change` to the comparison photo's own scores. With no change the photo is a baseline. */
 export function scoreCheckIn(context: CheckInContext, change: SkinChange | null): SkinScores {
   const { series, latest } = listEarlierScores(context);
@@ -49,20 +59,17 @@ export function scoreCheckIn(context: CheckInContext, change: SkinChange | null)
     latest.rednessIndex,
     previousPhotoRedness,
   );
-  const rednessChange = change.erythema / ERYTHEMA_PER_LEVEL;
-
   const previousTan = getPreviousIndex(latest.tanLevel, latest.tanIndex, previousPhotoTanLevel);
+
   const tanIndex = clampValue(previousTan + change.pigment / PIGMENT_PER_LEVEL, MIN_INDEX, 10);
   const tanIndices = [...series.map((scores) => scores.tanIndex ?? scores.tanLevel), tanIndex];
   const smoothedTanLevel = Math.round(calculateMean(tanIndices.slice(-TAN_SMOOTHING_COUNT)));
 
   return {
-    // A pale previous photo does not offset a rise since then.
-    redness: countReached(REDNESS_THRESHOLDS, Math.max(0, previousRedness) + rednessChange),
+    ...scoreRedness(previousRedness, change),
     evenness: 3 - countReached(PATCHINESS_THRESHOLDS, change.patchiness),
     // A tan fades over weeks, so within a plan a fall is noise.
     tanLevel: Math.max(latest.tanLevel, smoothedTanLevel),
-    rednessIndex: clampValue(previousRedness + rednessChange, MIN_INDEX, 3),
     tanIndex,
   };
 }

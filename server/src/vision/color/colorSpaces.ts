@@ -13,9 +13,16 @@ const LINEAR_BY_BYTE = Float64Array.from({ length: 256 }, (_, byte) => {
   return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
 });
 
+function readLinearValue(pixels: Uint8Array, offset: number): number {
+  return LINEAR_BY_BYTE[pixels[offset] ?? 0] ?? 0;
+}
+
 export function readLinearPixel(pixels: Uint8Array, offset: number): Rgb {
-  const readChannel = (channel: number) => LINEAR_BY_BYTE[pixels[offset + channel] ?? 0] ?? 0;
-  return [readChannel(0), readChannel(1), readChannel(2)];
+  return [
+    readLinearValue(pixels, offset),
+    readLinearValue(pixels, offset + 1),
+    readLinearValue(pixels, offset + 2),
+  ];
 }
 
 export function mapChannels(getValue: (channel: 0 | 1 | 2) => number): Rgb {

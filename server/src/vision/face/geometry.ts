@@ -12,7 +12,7 @@ export interface SquareRegion {
 }
 
 export function calculateDistance(from: Point, to: Point): number {
-  return Math.hypot(to.x - from.x, to.y - from.y);
+  return Math.sqrt((to.x - from.x) ** 2 + (to.y - from.y) ** 2);
 }
 
 export function calculateAngle(from: Point, to: Point): number {
@@ -41,12 +41,16 @@ export function createRegionProjection({ center, size, angle, isMirrored }: Squa
 }
 
 export function isInsidePolygon({ x, y }: Point, polygon: readonly Point[]): boolean {
-  const crossedEdges = polygon.filter((start, index) => {
-    const end = polygon.at(index - 1) ?? start;
-    if (start.y > y === end.y > y) return false;
-    return x < start.x + ((y - start.y) / (end.y - start.y)) * (end.x - start.x);
-  });
-  return crossedEdges.length % 2 === 1;
+  let isInside = false;
+  let start = getPoint(polygon, polygon.length - 1);
+  for (const end of polygon) {
+    const isEdgeCrossed =
+      start.y > y !== end.y > y &&
+      x < start.x + ((y - start.y) / (end.y - start.y)) * (end.x - start.x);
+    if (isEdgeCrossed) isInside = !isInside;
+    start = end;
+  }
+  return isInside;
 }
 
 export function getPoint(points: readonly Point[], index: number): Point {

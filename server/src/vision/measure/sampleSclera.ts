@@ -3,7 +3,7 @@ import type { RgbImage } from '../decodePhoto';
 import { calculateDistance, isInsidePolygon, type Point } from '../face/geometry';
 import type { Eye, Face } from '../face/locateFace';
 import { selectRankRange } from '../statistics';
-import { readDisc } from './readDisc';
+import { getSampleStride, readDisc } from './readDisc';
 
 // Lengths are in eye spans.
 const EYE_RADIUS = 0.25;
@@ -22,12 +22,18 @@ function readScleraPixels(image: RgbImage, eye: Eye, eyeSpan: number): Rgb[] {
     calculateDistance({ x, y }, eye.irisCenter) > IRIS_MARGIN * eye.irisRadius &&
     isInsidePolygon({ x, y: y - margin }, eye.outline) &&
     isInsidePolygon({ x, y: y + margin }, eye.outline);
-  return readDisc(image, eye.irisCenter, EYE_RADIUS * eyeSpan, isSclera);
+  const stride = getSampleStride(eyeSpan);
+  return readDisc(
+    image,
+    { center: eye.irisCenter, radius: EYE_RADIUS * eyeSpan, stride },
+    isSclera,
+  );
 }
 
 /** The colour of the whites of the eyes, or null if too little of them shows. */
 export function sampleSclera(image: RgbImage, { eyes, eyeSpan }: Face): Rgb | null {
   const colors = eyes.flatMap((eye) => readScleraPixels(image, eye, eyeSpan));
-  if (colors.length < MIN_SCLERA_AREA * eyeSpan ** 2) return null;
+  const area = colors.length * (getSampleStride(eyeSpan) / eyeSpan) ** 2;
+  if (area < MIN_SCLERA_AREA) return null;
   return calculateMeanColor(selectRankRange(colors, calculateLuminance, PIXEL_RANKS));
 }

@@ -3,7 +3,7 @@ import type { RgbImage } from '../decodePhoto';
 import { getPoint } from '../face/geometry';
 import type { Face } from '../face/locateFace';
 import { selectRankRange } from '../statistics';
-import { readDisc } from './readDisc';
+import { getSampleStride, readDisc } from './readDisc';
 import type { FaceZone, SkinPatch } from './SkinMeasurement';
 
 /** Mesh points clear of the brows, eyes, lips and hairline, symmetric about the midline. */
@@ -22,10 +22,12 @@ const PATCH_RANKS = [0.35, 0.9] as const;
 
 export function samplePatches(image: RgbImage, face: Face): SkinPatch[] {
   const radius = PATCH_RADIUS * face.eyeSpan;
+  const stride = getSampleStride(face.eyeSpan);
   return ZONE_LANDMARKS.flatMap(([zone, landmarkIndices]) =>
     landmarkIndices.flatMap((landmarkIndex) => {
-      const colors = readDisc(image, getPoint(face.landmarks, landmarkIndex), radius);
-      const isMostlyOutsideFrame = colors.length < (Math.PI * radius ** 2) / 2;
+      const center = getPoint(face.landmarks, landmarkIndex);
+      const colors = readDisc(image, { center, radius, stride });
+      const isMostlyOutsideFrame = colors.length * stride ** 2 < (Math.PI * radius ** 2) / 2;
       if (isMostlyOutsideFrame) return [];
       const color = calculateMeanColor(selectRankRange(colors, calculateLuminance, PIXEL_RANKS));
       return [{ landmarkIndex, zone, color }];
