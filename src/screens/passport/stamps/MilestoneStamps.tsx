@@ -20,8 +20,8 @@ export function TargetShadeStamp({ dateText }: StampArtworkProps) {
       <StampText y={28} size={11}>
         TARGET
       </StampText>
-      <Circle cx={60} cy={56} r={22} fill="currentColor" fillOpacity={0.14} />
-      <Circle cx={60} cy={56} r={14} fill="currentColor" fillOpacity={0.3} />
+      <TintedShape d="M38 56a22 22 0 1 0 44 0a22 22 0 1 0-44 0z" tint={0.14} />
+      <TintedShape d="M46 56a14 14 0 1 0 28 0a14 14 0 1 0-28 0z" />
       <Circle cx={60} cy={56} r={6} fill="currentColor" />
       <Path d="M60 56l31-16" strokeWidth={2} />
       <InkShape d="M85 43l2-7 8-4-1 6.5 6 3-8 4z" />

@@ -104,7 +104,7 @@ export function SevenDayPlanStamp({ dateText }: StampArtworkProps) {
       <InkShape d="M61 48q-7 13-7 27h5q-2-14 4-27z" />
       <TintedShape d="M38 80q20-13 42 0z" />
       <Path d={`M22 80h76${createWavePath(45, 86, 3)}M19 62q3-3 6 0 3-3 6 0`} strokeWidth={1.3} />
-      <Circle cx={94} cy={64} r={5} fill="currentColor" fillOpacity={0.25} />
+      <TintedShape d="M89 64a5 5 0 1 0 10 0a5 5 0 1 0-10 0z" />
     </>
   );
 }

@@ -21,7 +21,7 @@ const TEXT_STYLE = {
 export function StampBorder({ outer, inner }: { outer: string; inner: string }) {
   return (
     <>
-      <Path d={outer} strokeWidth={2.6} fill="currentColor" fillOpacity={0.08} />
+      <TintedShape d={outer} strokeWidth={2.6} tint={0.08} />
       <Path d={inner} strokeWidth={0.9} />
     </>
   );
@@ -31,9 +31,14 @@ export function InkShape(props: PathProps) {
   return <Path fill="currentColor" stroke="none" {...props} />;
 }
 
-/** An outline with a half-tone fill. */
-export function TintedShape(props: PathProps) {
-  return <Path fill="currentColor" fillOpacity={0.25} {...props} />;
+/** An outline over a translucent fill. They are two paths because iOS ignores `fillOpacity` on `currentColor`. */
+export function TintedShape({ tint = 0.25, ...props }: PathProps & { tint?: number }) {
+  return (
+    <>
+      <InkShape d={props.d} opacity={tint} />
+      <Path {...props} />
+    </>
+  );
 }
 
 interface StampTextProps {
