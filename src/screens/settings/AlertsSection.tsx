@@ -19,13 +19,13 @@ const TOGGLES = [
     field: 'notifySession',
     icon: 'timer-outline',
     title: 'Session alerts',
-    subtitle: 'When to flip, stop and reapply, with the phone locked.',
+    subtitle: 'Flip, stop and reapply.',
   },
   {
     field: 'notifyMorning',
     icon: 'alarm-outline',
     title: 'Morning reminder',
-    subtitle: 'Your check-in and window on plan days.',
+    subtitle: 'A note on each plan day.',
   },
 ] as const;
 

@@ -25,7 +25,7 @@ export function ProfileSection() {
         <ListRow
           icon="scan-outline"
           title="Analyse my skin"
-          subtitle="Type, undertone and tan level from a selfie."
+          subtitle="An estimate from one selfie."
           onPress={() => openPaidRoute('/skin-analysis')}
         />
         <ListRow

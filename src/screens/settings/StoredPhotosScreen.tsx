@@ -21,14 +21,12 @@ export function StoredPhotosScreen() {
         <StateMessage
           icon="images-outline"
           title="No photos"
-          message="Selfies from skin analysis and check-ins are listed here."
+          message="Your selfies and check-in photos go here."
           action={{ label: 'Back to Settings', onPress: goBack }}
         />
       ) : (
         <>
-          <AppText color="secondaryText">
-            Photos stay on the phone that took them and never sync.
-          </AppText>
+          <AppText color="secondaryText">Photos stay on the phone that took them.</AppText>
           <PagedListGroup
             items={photos}
             renderRow={(photo) => <PhotoRow key={photo.photoId} {...photo} />}

@@ -26,7 +26,7 @@ export function HistoryNotice() {
       title="Your history hasn’t loaded yet"
       message={
         error === 'needsConnection'
-          ? 'This needs connection. It will load once you’re online.'
+          ? 'This needs connection. Go online to see it.'
           : 'Sunpace couldn’t fetch it just now. It’s still in your account.'
       }
       action={{ label: 'Try again', onPress: () => void sync.syncRecords() }}

@@ -68,12 +68,12 @@ function WeekLegend() {
     <FlexRow aria-hidden wrap justify="center" gap="tiny" style={{ columnGap: SPACING.item }}>
       <FlexRow gap="tiny">
         <View style={[styles.plannedBar, { borderColor: colors.action }]} />
-        <AppText variant="caption">Planned</AppText>
+        <AppText variant="label">Planned</AppText>
       </FlexRow>
       {DAY_MARKS.map(({ icon, label }) => (
         <FlexRow key={label} gap="tiny">
           <IconGlyph name={icon} size={12} />
-          <AppText variant="caption">{label}</AppText>
+          <AppText variant="label">{label}</AppText>
         </FlexRow>
       ))}
     </FlexRow>
