@@ -23,8 +23,8 @@ export interface LocalDay {
 const FORECAST_DAY_COUNT = 15;
 const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
 
-/** Time-zone look-ups cost more than the rest of a forecast, and a zone's days are shared. */
-const daysCache = new LRUCache<string, LocalDay[]>({ max: 400 });
+/** Time-zone look-ups cost more than the rest of a forecast, so all 450 zones fit in here. */
+const daysCache = new LRUCache<string, LocalDay[]>({ max: 600 });
 
 function buildLocalDays(timeZone: string, firstDate: string): LocalDay[] {
   const days = Array.from({ length: FORECAST_DAY_COUNT }, (_, dayIndex): LocalDay => {

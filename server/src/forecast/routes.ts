@@ -4,7 +4,6 @@ import { z } from 'zod';
 import { apiErrorSchema, coordinatesSchema } from '../../../src/schemas/common';
 import { forecastSchema } from '../../../src/schemas/forecast';
 import { buildForecast } from './buildForecast';
-import { describeError } from './describeError';
 import { resolveLocation } from './resolveLocation';
 import { createPointSeriesReader } from './store/readPointSeries';
 
@@ -31,6 +30,8 @@ export const forecastRoutes: FastifyPluginAsyncZod = async (server) => {
         querystring: forecastQuerySchema,
         response: { 200: forecastSchema, 400: apiErrorSchema },
       },
+      // A forecast is under 64 kB, and one call compresses it for less than a stream costs.
+      compress: { syncThreshold: 65_536 },
       // Validating 360 computed hours would cost more than computing them; tests check the schema.
       serializerCompiler: () => (body) => JSON.stringify(body),
     },
@@ -38,7 +39,7 @@ export const forecastRoutes: FastifyPluginAsyncZod = async (server) => {
       const nowMs = server.clock.getTime();
       // The estimate needs no database, so an outage does not take the UV away.
       const series = await readPointSeries(request.query, nowMs).catch((error: unknown) => {
-        request.log.error({ reason: describeError(error) }, 'the model run could not be read');
+        request.log.error({ err: error }, 'the model run could not be read');
         return null;
       });
       return buildForecast(resolveLocation(request.query), series, nowMs);

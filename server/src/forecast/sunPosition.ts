@@ -1,4 +1,3 @@
-import { LRUCache } from 'lru-cache';
 import { getPosition } from 'suncalc';
 
 import { DAY_MS, MINUTE_MS } from '../../../src/engine/time';
@@ -13,7 +12,8 @@ const ANOMALISTIC_YEAR_MS = 365.2596 * DAY_MS;
 const ORBIT_ECCENTRICITY = 0.0167;
 
 /** Every forecast samples the same quarter hours of the next 16 days, wherever it is for. */
-const sunDirectionsByMinute = new LRUCache<number, Direction>({ max: 4096 });
+const sunDirectionsByMinute = new Map<number, Direction>();
+const MAX_CACHED_DIRECTION_COUNT = 10_000;
 
 function toDirection({ lat, lon }: Coordinates): Direction {
   const cosLat = Math.cos(lat * RADIANS_PER_DEGREE);
@@ -37,6 +37,7 @@ function getSunDirection(timeMs: number): Direction {
   const minute = Math.round(timeMs / MINUTE_MS);
   let direction = sunDirectionsByMinute.get(minute);
   if (!direction) {
+    if (sunDirectionsByMinute.size >= MAX_CACHED_DIRECTION_COUNT) sunDirectionsByMinute.clear();
     direction = toDirection(calculateSubsolarPoint(new Date(minute * MINUTE_MS)));
     sunDirectionsByMinute.set(minute, direction);
   }

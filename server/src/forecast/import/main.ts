@@ -1,5 +1,5 @@
 import { connectDatabase, migrateDatabase } from '../../database/connectDatabase';
-import { describeError } from '../describeError';
+import { describeError } from './describeError';
 import type { ProgressListener } from '../store/writeRun';
 import { formatRunTime } from './gfsLayout';
 import { importRun } from './importRun';

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { describeError } from '../describeError';
+import { describeError } from './describeError';
 import { type FieldName, getAveragingStartHour, type Grid } from '../store/modelRun';
 import { GFS_FIELDS, type GfsField, isMessageOfField } from './gfsFields';
 import { formatRunTime, getStepPath, type RunId } from './gfsLayout';

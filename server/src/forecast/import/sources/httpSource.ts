@@ -1,7 +1,7 @@
 import pRetry, { AbortError } from 'p-retry';
 
 import { HOUR_MS } from '../../../../../src/engine/time';
-import { describeError } from '../../describeError';
+import { describeError } from '../describeError';
 import { CYCLE_HOURS, getStepPath, listPublishedStepHours, type RunId } from '../gfsLayout';
 import { findByteRanges } from './indexFile';
 import type { RunSource } from './RunSource';
