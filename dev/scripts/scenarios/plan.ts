@@ -88,6 +88,18 @@ export const scenarios: Scenario[] = [
   { name: 'plan-unknown', route: '/plans/unknown' },
   { name: 'plan-card-pending', route: '/', options: MID_PLAN },
   { name: 'plan-card-rest', route: '/', options: BURNED },
+  {
+    name: 'plan-card-done',
+    route: '/',
+    options: {
+      ...SUBSCRIBER,
+      now: '2027-01-20T13:40:00Z',
+      history: { plans: [{ elapsedDays: 1 }] },
+    },
+    // The sample history has sessions only before today, so the clock goes back to the last one.
+    prepare: (_page, controls) =>
+      controls.setTime('2027-01-19T18:00:00Z').then(() => controls.restartApp()),
+  },
   { name: 'plan-card-starts-later', route: '/', options: STARTS_LATER },
   { name: 'plan-card-none', route: '/', options: SUBSCRIBER },
   { name: 'plan-card-locked', route: '/' },
