@@ -5,6 +5,7 @@ import { useAppState } from '../../state/AppStateContext';
 import { updateSettings } from '../../state/settings/updateSettings';
 import { SunriseBanner } from '../SunriseBanner';
 import { ActionButton } from '../ui/ActionButton';
+import { FlexRow } from '../ui/Flex';
 import { ScreenFrame } from '../ui/ScreenFrame';
 import { SurfaceCard } from '../ui/SurfaceCard';
 import { type ListPoint, PointList } from './PointList';
@@ -13,17 +14,17 @@ const NOTICE_POINTS: ListPoint[] = [
   {
     icon: 'sunny-outline',
     title: 'No tan is risk-free',
-    detail: 'UV ages skin and raises the risk of skin cancer, even without a burn.',
+    detail: 'UV ages skin and raises the risk of skin cancer.',
   },
   {
     icon: 'medkit-outline',
-    title: 'Your skin may be more sensitive',
-    detail: 'Some medicines and conditions make it burn sooner. If unsure, ask a doctor.',
+    title: 'You may burn sooner',
+    detail: 'Some medicines and conditions raise sensitivity.',
   },
   {
     icon: 'lock-closed-outline',
-    title: 'Photos are analysed and discarded',
-    detail: 'The server keeps no copy. A photo that you save stays on this phone.',
+    title: 'Photos stay private',
+    detail: 'Our server analyses each one, then discards it.',
   },
 ];
 
@@ -46,14 +47,15 @@ export function AdultConfirmation({ header, onDecline, onConfirmed }: AdultConfi
   });
 
   const footer = (
-    <>
+    <FlexRow wrap gap="small">
+      <ActionButton variant="secondary" label="Not now" onPress={onDecline} />
       <ActionButton
         label="I’m 18 or older"
         isBusy={confirmation.isPending}
         onPress={confirmation.mutate}
+        style={{ flexGrow: 1 }}
       />
-      <ActionButton variant="link" label="Not now" onPress={onDecline} />
-    </>
+    </FlexRow>
   );
   return (
     <ScreenFrame header={header} footer={footer}>

@@ -66,6 +66,7 @@ export function OfferStep({ flow, offeringsQuery, preferredId, onSelect }: Offer
     );
   }
 
+  const retryLabel = isFetching ? 'Loading prices' : 'Try again';
   const footer = (
     <>
       <OutcomeNotice {...flow} />
@@ -87,7 +88,7 @@ export function OfferStep({ flow, offeringsQuery, preferredId, onSelect }: Offer
         </>
       ) : (
         <ActionButton
-          label={isFetching ? 'Loading prices' : 'Try again'}
+          label={isOnline ? retryLabel : 'Waiting for connection'}
           isBusy={isFetching}
           disabled={!isOnline}
           onPress={() => void refetch()}

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
+import { RadioMark } from '../../components/RadioMark';
 import { AppText } from '../../components/ui/AppText';
 import { FlexColumn, FlexRow } from '../../components/ui/Flex';
-import { IconGlyph } from '../../components/ui/IconGlyph';
 import { PressableSurface } from '../../components/ui/PressableSurface';
 import { StatusChip } from '../../components/ui/StatusChip';
 import { useThemeTokens } from '../../components/ui/useThemeTokens';
@@ -66,28 +66,24 @@ function OfferingCard({ offering, savingPercent, isSelected, onSelect }: Offerin
         { backgroundColor: colors.card, borderColor: isSelected ? colors.action : colors.card },
       ]}
     >
-      <IconGlyph
-        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        size={24}
-        color={isSelected ? 'action' : 'controlBorder'}
-      />
-      <FlexColumn fill gap="none">
-        <FlexRow wrap justify="space-between" gap="tiny">
-          <FlexRow wrap gap="small" style={styles.name}>
+      <RadioMark isSelected={isSelected} />
+      <FlexRow fill wrap justify="space-between" gap="tiny">
+        <FlexColumn gap="none" style={styles.column}>
+          <FlexRow wrap gap="small">
             <AppText variant="bodyStrong">{PRODUCT_NAMES[productId]}</AppText>
             {savingPercent ? <StatusChip tone="success" label={`Save ${savingPercent}%`} /> : null}
           </FlexRow>
-          <AppText variant="heading">{priceLabel}</AppText>
-        </FlexRow>
-        <FlexRow justify="space-between" align="flex-start" gap="small">
           <AppText variant="caption" color="secondaryText">
             {weeklyCost}
           </AppText>
-          <AppText variant="caption" color="secondaryText" style={styles.period}>
+        </FlexColumn>
+        <FlexColumn gap="none" align="flex-end" style={styles.price}>
+          <AppText variant="heading">{priceLabel}</AppText>
+          <AppText variant="caption" color="secondaryText">
             {period}
           </AppText>
-        </FlexRow>
-      </FlexColumn>
+        </FlexColumn>
+      </FlexRow>
     </PressableSurface>
   );
 }
@@ -102,6 +98,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
     boxShadow: CARD_SHADOW,
   },
-  name: { flexShrink: 1 },
-  period: { flexShrink: 0 },
+  column: { flexShrink: 1 },
+  price: { marginLeft: 'auto' },
 });

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
+import { RadioMark } from '../../components/RadioMark';
 import { SkinSwatch } from '../../components/skin/SkinSwatch';
 import { SKIN_TYPE_DESCRIPTIONS, SKIN_TYPES } from '../../components/skin/skinTypeText';
 import { AppText } from '../../components/ui/AppText';
 import { FlexColumn } from '../../components/ui/Flex';
-import { IconGlyph } from '../../components/ui/IconGlyph';
 import { PressableSurface } from '../../components/ui/PressableSurface';
 import { SurfaceCard } from '../../components/ui/SurfaceCard';
 import { useThemeTokens } from '../../components/ui/useThemeTokens';
@@ -39,11 +39,7 @@ export function SkinTypeOptions({ value, onChange }: SkinTypeOptionsProps) {
                 {shade} skin
               </AppText>
             </FlexColumn>
-            <IconGlyph
-              name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-              size={24}
-              color={isSelected ? 'action' : 'controlBorder'}
-            />
+            <RadioMark isSelected={isSelected} />
           </PressableSurface>
         );
       })}
