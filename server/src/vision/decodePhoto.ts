@@ -9,7 +9,8 @@ export interface RgbImage {
   pixels: Uint8Array;
 }
 
-const SUPPORTED_FORMATS = ['jpeg', 'png', 'webp'];
+/** JPEG, PNG and WebP. libvips would also parse SVG, TIFF and others, even to read a header. */
+const FILE_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
 const MAX_PIXEL_COUNT = 50_000_000;
 /** A selfie's sclera is still some hundreds of pixels at this size. */
 const MAX_DECODED_SIDE = 1024;
@@ -23,11 +24,10 @@ function throwInvalidPhoto(): never {
 
 /** Decodes a JPEG, PNG or WebP file, applying its EXIF orientation and its colour profile. */
 export async function decodePhoto(file: Uint8Array): Promise<RgbImage> {
-  if (file.length === 0) throwInvalidPhoto();
+  if (!FILE_SIGNATURE.test(String.fromCharCode(...file.subarray(0, 12)))) throwInvalidPhoto();
   const image = sharp(file, { limitInputPixels: false, failOn: 'error', autoOrient: true });
 
-  const { format, width, height } = await image.metadata().catch(throwInvalidPhoto);
-  if (!SUPPORTED_FORMATS.includes(format)) throwInvalidPhoto();
+  const { width, height } = await image.metadata().catch(throwInvalidPhoto);
   if (width * height > MAX_PIXEL_COUNT) throw new PhotoError('photo_too_large');
 
   const { data, info } = await image
