@@ -1,4 +1,5 @@
 import { mkdir, readdir } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import { basename, join } from 'node:path';
 import { parseArgs } from 'node:util';
 
@@ -58,7 +59,7 @@ async function captureScreen(screenName: string, scenarios: Scenario[], settings
       const { screenshots, problems } = await captureScenario(scenario, settings);
       captured.push(screenshots);
       await writeSheet(scenario.name, [screenshots], 'fullPath');
-      for (const problem of problems) console.log(`  ${problem}`);
+      for (const problem of problems) console.log(`  ${scenario.name}: ${problem}`);
     } catch (error) {
       console.error(`FAILED ${scenario.name}: ${(error as Error).message}`);
       process.exitCode = 1;
@@ -84,14 +85,21 @@ await mkdir(SHEET_DIRECTORY, { recursive: true });
 const preview = await servePreview();
 const browser = await launchChromium();
 try {
-  for (const { screenName, scenarios } of screens) {
-    await captureScreen(screenName, scenarios, {
-      browser,
-      previewUrl: preview.url,
-      outputDirectory: OUTPUT_DIRECTORY,
-      variants: values.quick ? [STANDARD_VARIANT] : ALL_VARIANTS,
-    });
-  }
+  const settings = {
+    browser,
+    previewUrl: preview.url,
+    outputDirectory: OUTPUT_DIRECTORY,
+    variants: values.quick ? [STANDARD_VARIANT] : ALL_VARIANTS,
+  };
+  // The workers share one iterator, so each screen is captured once.
+  const pendingScreens = screens.values();
+  await Promise.all(
+    Array.from({ length: availableParallelism() }, async () => {
+      for (const { screenName, scenarios } of pendingScreens) {
+        await captureScreen(screenName, scenarios, settings);
+      }
+    }),
+  );
 } finally {
   await Promise.all([browser.close(), preview.close()]);
 }

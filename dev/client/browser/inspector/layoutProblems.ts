@@ -9,7 +9,7 @@ import {
 const MIN_TOUCH_TARGET_PT = 44;
 const TOLERANCE_PT = 1.5;
 const CONTROL_SELECTOR =
-  'button, a[href], input, textarea, [tabindex="0"], ' +
+  'button, a[href], input, textarea, [tabindex="0"]:not([role=presentation]), ' +
   ['button', 'link', 'tab', 'switch', 'checkbox', 'radio', 'slider']
     .map((role) => `[role=${role}]`)
     .join(', ');
