@@ -6,9 +6,9 @@ import { updateSettings } from '../../state/settings/updateSettings';
 import { SunriseBanner } from '../SunriseBanner';
 import { ActionButton } from '../ui/ActionButton';
 import { FlexRow } from '../ui/Flex';
+import { type ListPoint, PointList } from '../ui/PointList';
 import { ScreenFrame } from '../ui/ScreenFrame';
 import { SurfaceCard } from '../ui/SurfaceCard';
-import { type ListPoint, PointList } from './PointList';
 
 const NOTICE_POINTS: ListPoint[] = [
   {

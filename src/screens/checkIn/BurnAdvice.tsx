@@ -1,5 +1,5 @@
-import { type ListPoint, PointList } from '../../components/photoCapture/PointList';
 import { NoticeBanner } from '../../components/ui/NoticeBanner';
+import { type ListPoint, PointList } from '../../components/ui/PointList';
 import { SectionBlock } from '../../components/ui/SectionBlock';
 import { SurfaceCard } from '../../components/ui/SurfaceCard';
 

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { RadioMark } from '../../components/RadioMark';
 import { AppText } from '../../components/ui/AppText';
 import { FlexColumn, FlexRow } from '../../components/ui/Flex';
 import { PressableSurface } from '../../components/ui/PressableSurface';
+import { RadioMark } from '../../components/ui/RadioMark';
 import { StatusChip } from '../../components/ui/StatusChip';
 import { useThemeTokens } from '../../components/ui/useThemeTokens';
 import { CARD_SHADOW, RADII, SPACING } from '../../constants/metrics';

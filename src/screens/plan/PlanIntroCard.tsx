@@ -1,4 +1,4 @@
-import { type ListPoint, PointList } from '../../components/photoCapture/PointList';
+import { type ListPoint, PointList } from '../../components/ui/PointList';
 import { SurfaceCard } from '../../components/ui/SurfaceCard';
 import { SPACING } from '../../constants/metrics';
 import { RampIllustration } from './RampIllustration';

@@ -1,10 +1,10 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { type ListPoint, PointList } from '../../components/photoCapture/PointList';
 import { ActionButton, type ActionButtonProps } from '../../components/ui/ActionButton';
 import { AppText } from '../../components/ui/AppText';
 import { NoticeBanner } from '../../components/ui/NoticeBanner';
+import { type ListPoint, PointList } from '../../components/ui/PointList';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { SurfaceCard } from '../../components/ui/SurfaceCard';
 import { useAccount } from '../../state/account/useAccount';

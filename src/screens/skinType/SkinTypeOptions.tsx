@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { RadioMark } from '../../components/RadioMark';
 import { SkinSwatch } from '../../components/skin/SkinSwatch';
 import { SKIN_TYPE_DESCRIPTIONS, SKIN_TYPES } from '../../components/skin/skinTypeText';
 import { AppText } from '../../components/ui/AppText';
 import { FlexColumn } from '../../components/ui/Flex';
 import { PressableSurface } from '../../components/ui/PressableSurface';
+import { RadioMark } from '../../components/ui/RadioMark';
 import { SurfaceCard } from '../../components/ui/SurfaceCard';
 import { useThemeTokens } from '../../components/ui/useThemeTokens';
 import { RADII, SPACING } from '../../constants/metrics';

@@ -1,4 +1,4 @@
-import { IconGlyph } from './ui/IconGlyph';
+import { IconGlyph } from './IconGlyph';
 
 export function RadioMark({ isSelected }: { isSelected: boolean }) {
   return (

@@ -1,7 +1,7 @@
-import { AppText } from '../ui/AppText';
-import { FlexColumn, FlexRow } from '../ui/Flex';
-import type { IconName } from '../ui/IconGlyph';
-import { IconTile } from '../ui/IconTile';
+import { AppText } from './AppText';
+import { FlexColumn, FlexRow } from './Flex';
+import type { IconName } from './IconGlyph';
+import { IconTile } from './IconTile';
 
 export interface ListPoint {
   icon: IconName;
