@@ -1,7 +1,11 @@
 import { calculateBaseMinutes } from '../../src/engine/baseMinutes';
 import { integrateDose } from '../../src/engine/dose/doseIntegral';
 import { roundStoredDose } from '../../src/engine/dose/exposureLog';
-import { SPF_STAGE_MS } from '../../src/engine/session/progress';
+import {
+  COOL_DOWN_STAGE_MS,
+  SPF_STAGE_MS,
+  SUNSCREEN_DOSE_FACTOR,
+} from '../../src/engine/session/progress';
 import { addDaysToDate, DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from '../../src/engine/time';
 import {
   createUvCurve,
@@ -14,8 +18,6 @@ import type { Forecast } from '../../src/schemas/forecast';
 import type { SessionLog } from '../../src/schemas/session';
 import type { SkinProfile } from '../../src/schemas/skin';
 
-const COOL_DOWN_MS = 5 * MINUTE_MS;
-const SUNSCREEN_DOSE_SHARE = 0.5;
 const START_HOURS = [9.5, 16, 10, 8.75, 15.5];
 
 /** `forecast` as if it had been fetched `dayCount` days earlier. Only `hours` is moved. */
@@ -45,7 +47,7 @@ export function createCompletedSession(input: SessionInput): SessionLog {
     date: getLocalDateAt(curve, startMs),
     utcOffsetMinutes: getUtcOffsetAt(curve, startMs),
     startedAt: toInstant(startMs),
-    endedAt: toInstant(backEndMs + COOL_DOWN_MS),
+    endedAt: toInstant(backEndMs + COOL_DOWN_STAGE_MS),
     frontSec: frontMin * 60,
     backSec: backMin * 60,
     spfApplied,
@@ -54,7 +56,7 @@ export function createCompletedSession(input: SessionInput): SessionLog {
     completed: true,
     isDone: true,
     countedDose: roundStoredDose(
-      integrateDose(curve, frontStartMs, backEndMs) * (spfApplied ? SUNSCREEN_DOSE_SHARE : 1),
+      integrateDose(curve, frontStartMs, backEndMs) * (spfApplied ? SUNSCREEN_DOSE_FACTOR : 1),
     ),
   };
 }

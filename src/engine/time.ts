@@ -3,6 +3,12 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+/** The resolution at which a UV curve is searched for windows. */
+export const MARK_INTERVAL_MS = 5 * MINUTE_MS;
+
+/** Every UTC offset is a multiple of this, so every local midnight is one too. */
+export const UTC_OFFSET_STEP_MS = 15 * MINUTE_MS;
+
 export function toInstant(timeMs: number): string {
   return new Date(timeMs).toISOString();
 }

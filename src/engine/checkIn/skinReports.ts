@@ -1,5 +1,5 @@
 import type { SkinReport } from '../../schemas/checkIn';
-import { addDaysToDate } from '../time';
+import { addDaysToDate, getLocalDate } from '../time';
 
 export const MILD_REDNESS = 1;
 
@@ -24,4 +24,18 @@ export function isBurnRestDate(skinReports: readonly RednessReport[], date: stri
     (report) =>
       report.redness >= BURN_REDNESS && (report.date === date || report.date === previousDate),
   );
+}
+
+/**
+ * A report has the date of the plan or the Dashboard, which can be in another time zone than the
+ * user. This repeats such a report on the date of its creation at `utcOffsetMinutes`.
+ */
+export function addLocallyDatedReports(
+  skinReports: readonly SkinReport[],
+  utcOffsetMinutes: number,
+): SkinReport[] {
+  return skinReports.flatMap((report) => {
+    const date = getLocalDate(Date.parse(report.createdAt), utcOffsetMinutes);
+    return date === report.date ? [report] : [report, { ...report, date }];
+  });
 }

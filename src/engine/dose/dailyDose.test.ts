@@ -61,6 +61,18 @@ describe('calculateDailyDose', () => {
     },
   );
 
+  it.each([
+    [15, 100],
+    [16, 240],
+  ])(
+    'ends 14 days after redness without a session: day %i has the limit %i',
+    (dayIndex, expectedLimit) => {
+      const skinReports = [buildRednessReport(getTestDate(1), 1)];
+      const { limit } = calculateForDay(dayIndex, { sessionLogs: buildLogs(0), skinReports });
+      expect(limit).toBe(expectedLimit);
+    },
+  );
+
   it('keeps the standard limit if no session day precedes the redness', () => {
     const skinReports = [buildRednessReport(getTestDate(0), 2)];
     expect(calculateForDay(2, { skinReports }).limit).toBe(240);

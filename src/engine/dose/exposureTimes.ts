@@ -20,15 +20,15 @@ export interface ExposureTimeInput {
   curve: UvCurve;
   fitzpatrick: Fitzpatrick;
   nowMs: number;
-  /** From `getDaylightEndTime`; null at night. */
-  daylightEndMs: number | null;
+  /** Null once today's daylight has ended. */
+  sunsetMs: number | null;
 }
 
 function calculateMinutesToDose(input: ExposureTimeInput, medFraction: number): number | null {
-  const { curve, fitzpatrick, nowMs, daylightEndMs } = input;
-  if (daylightEndMs === null) return null;
+  const { curve, fitzpatrick, nowMs, sunsetMs } = input;
+  if (sunsetMs === null) return null;
   const dose = MINIMAL_ERYTHEMAL_DOSES[fitzpatrick] * medFraction;
-  const doseTimeMs = findDoseTime(curve, nowMs, daylightEndMs, dose);
+  const doseTimeMs = findDoseTime(curve, nowMs, sunsetMs, dose);
   return doseTimeMs === null ? null : roundDown((doseTimeMs - nowMs) / MINUTE_MS);
 }
 

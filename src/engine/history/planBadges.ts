@@ -1,16 +1,12 @@
 import type { Plan, PlanLength } from '../../schemas/plan';
-import { addDaysToDate, countDaysBetween, getLocalDate } from '../time';
+import { getPlanEndDate } from '../plan/planCalendar';
+import { MAX_TARGET_SHADE } from '../plan/planStart';
+import { countDaysBetween, getLocalDate } from '../time';
 import { type BadgeProgress, countOccurrences, createBadgeProgress } from './badgeProgress';
 import type { HistoryRecords } from './historyRecords';
 
-const MAX_TAN_LEVEL = 10;
-
 function collectPlanIds({ planDays }: HistoryRecords, status: 'done' | 'skipped'): Set<string> {
   return new Set(planDays.filter((day) => day.status === status).map(({ planId }) => planId));
-}
-
-function getLastDate({ startDate, days }: Plan): string {
-  return addDaysToDate(startDate, days - 1);
 }
 
 /** The badge is dated on the plan's last date. Progress is the past days of an eligible plan. */
@@ -24,9 +20,9 @@ function measureCompletion(
     .filter(({ id, days }) => days === dayCount && donePlanIds.has(id))
     .sort((left, right) => (left.startDate < right.startDate ? -1 : 1));
   const completedPlan = plans.find(
-    (plan) => plan.status === 'completed' || getLastDate(plan) < today,
+    (plan) => plan.status === 'completed' || getPlanEndDate(plan) < today,
   );
-  if (completedPlan) return createBadgeProgress(dayCount, dayCount, getLastDate(completedPlan));
+  if (completedPlan) return createBadgeProgress(dayCount, dayCount, getPlanEndDate(completedPlan));
   const pastDayCount = plans[0] ? countDaysBetween(plans[0].startDate, today) : 0;
   return createBadgeProgress(Math.max(0, pastDayCount), dayCount, null);
 }
@@ -43,7 +39,7 @@ function measureTargetShade({ plans, checkIns }: HistoryRecords): BadgeProgress 
     (latest, plan) => (latest && latest.createdAt > plan.createdAt ? latest : plan),
     null,
   );
-  if (!latestPlan) return createBadgeProgress(0, MAX_TAN_LEVEL, earnedDate);
+  if (!latestPlan) return createBadgeProgress(0, MAX_TARGET_SHADE, earnedDate);
   const initialLevel = latestPlan.profile.tanLevel;
   const level = checkIns
     .filter(({ planId }) => planId === latestPlan.id)

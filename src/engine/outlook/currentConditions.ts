@@ -1,23 +1,23 @@
 import type { Forecast } from '../../schemas/forecast';
 import { getDaylightEndTime } from '../daylight';
 import { roundHalfUp } from '../rounding';
-import { MINUTE_MS } from '../time';
+import { MARK_INTERVAL_MS } from '../time';
 import { getUvBand, type UvBand } from '../uvBand';
 import {
   coversTime,
   getCurveEndTime,
   getLocalDateAt,
   getPointAt,
+  getUtcOffsetAt,
   interpolateValue,
   type UvCurve,
   type UvField,
 } from '../uvCurve';
 import { getVerdict, isForecastStale, type Verdict } from './verdict';
 
-const MARK_INTERVAL_MS = 5 * MINUTE_MS;
-
 export interface CurrentConditions {
   date: string;
+  utcOffsetMinutes: number;
   uv: number;
   band: UvBand;
   clearSkyUv: number;
@@ -25,6 +25,8 @@ export interface CurrentConditions {
   isEstimate: boolean;
   /** Null at night. */
   daylightEndMs: number | null;
+  /** The end of today's daylight, also before sunrise. Null once it has ended. */
+  sunsetMs: number | null;
   /** Null when the forecast is stale. */
   verdict: Verdict | null;
   /** With a "caution" or "no" verdict, the next time at UV 3 to 6, if the forecast has one. */
@@ -45,6 +47,11 @@ export function findNextModerateTime(
   return null;
 }
 
+function findLaterSunsetTime({ sunTimes }: Forecast, date: string, nowMs: number): number | null {
+  const sunset = sunTimes.find((day) => day.date === date)?.sunset;
+  return sunset && Date.parse(sunset) > nowMs ? Date.parse(sunset) : null;
+}
+
 /** Null when `curve` does not reach `nowMs`: a missing UV value is never read as 0. */
 export function getCurrentConditions(
   forecast: Forecast,
@@ -59,12 +66,14 @@ export function getCurrentConditions(
   const needsAlternative = verdict !== null && verdict.answer !== 'yes';
   return {
     date,
+    utcOffsetMinutes: getUtcOffsetAt(curve, nowMs),
     uv,
     band: getUvBand(uv),
     clearSkyUv: interpolateValue(curve, 'clearSkyUv', nowMs),
     tempC: interpolateValue(curve, 'tempC', nowMs),
     isEstimate: getPointAt(curve, nowMs).dataSource === 'estimate',
     daylightEndMs,
+    sunsetMs: daylightEndMs ?? findLaterSunsetTime(forecast, date, nowMs),
     verdict,
     nextModerateTimeMs: needsAlternative ? findNextModerateTime(curve, nowMs) : null,
   };

@@ -1,9 +1,8 @@
 import type { SunTimes } from '../../schemas/forecast';
 import { roundHalfUp } from '../rounding';
-import { HOUR_MS, MINUTE_MS } from '../time';
+import { HOUR_MS, MARK_INTERVAL_MS } from '../time';
 import { getCurveEndTime, interpolateValue, sliceCurveByDate, type UvCurve } from '../uvCurve';
 
-const MARK_INTERVAL_MS = 5 * MINUTE_MS;
 const PEAK_UV = 6;
 
 export interface TimeRange {

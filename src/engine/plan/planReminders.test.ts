@@ -5,6 +5,7 @@ import {
   createConstantUv,
   createHourlyUv,
 } from '../../../test/helpers/buildForecast';
+import { buildExposureLog } from '../../../test/helpers/buildHistoryRecords';
 import { createPlanScenario, type PlanScenario } from '../../../test/helpers/createPlanScenario';
 import { buildCheckIn } from '../../../test/sync/buildRecords';
 import { toInstant } from '../time';
@@ -71,6 +72,13 @@ describe('listPlanReminders', () => {
     const scenario = createPlanScenario();
     const runningPlanDayId = scenario.deriveDays()[1]!.id;
     expect(Object.keys(getTimes(scenario, { runningPlanDayId }))).toEqual(['checkIn']);
+  });
+
+  it('drops the session reminders once the day’s limit is reached', () => {
+    const scenario = createPlanScenario();
+    const exposureLogs = [buildExposureLog(scenario.getDate(2), 240)];
+    const doseRecords = { sessionLogs: [], skinReports: [], exposureLogs };
+    expect(Object.keys(getTimes(scenario, { doseRecords }))).toEqual(['checkIn']);
   });
 
   it.each([

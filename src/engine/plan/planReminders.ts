@@ -2,6 +2,7 @@ import type { CheckIn } from '../../schemas/checkIn';
 import type { DayForecast, Plan, PlanDay, PlanForecast } from '../../schemas/plan';
 import type { AccountSettings } from '../../schemas/settings';
 import { getCheckInAvailability } from '../checkIn/checkInAvailability';
+import { calculateDailyDose, type DoseRecords } from '../dose/dailyDose';
 import { HOUR_MS, MINUTE_MS } from '../time';
 import { getDaytimeUtcOffset } from './planDayCurve';
 
@@ -23,6 +24,8 @@ export interface PlanReminderInput {
   settings: Pick<AccountSettings, 'notifyMorning' | 'notifySession'>;
   /** The plan day whose session is running, if any. */
   runningPlanDayId: string | null;
+  /** Read to drop the session reminders of a date whose daily limit is reached. */
+  doseRecords?: DoseRecords;
 }
 
 /** 07:30 at the destination, or earlier so that the result can still change the day's session. */
@@ -41,6 +44,13 @@ function listSessionReminders(planDay: PlanDay): PlanReminder[] {
   ];
 }
 
+function hasReachedLimit({ plan, doseRecords }: PlanReminderInput, date: string): boolean {
+  if (!doseRecords) return false;
+  const { fitzpatrick } = plan.profile;
+  const { countedDose, limit } = calculateDailyDose({ ...doseRecords, date, fitzpatrick });
+  return countedDose >= limit;
+}
+
 /** The reminders of an active plan in time order, those whose time has passed included. */
 export function listPlanReminders(input: PlanReminderInput): PlanReminder[] {
   const { plan, planForecast, planDays, checkIns, settings, runningPlanDayId } = input;
@@ -52,7 +62,11 @@ export function listPlanReminders(input: PlanReminderInput): PlanReminder[] {
       const triggerTime = getCheckInTime(planDay, dayForecast);
       reminders.push({ kind: 'checkIn', planDay, triggerTime });
     }
-    if (settings.notifySession && planDay.id !== runningPlanDayId) {
+    if (
+      settings.notifySession &&
+      planDay.id !== runningPlanDayId &&
+      !hasReachedLimit(input, planDay.date)
+    ) {
       reminders.push(...listSessionReminders(planDay));
     }
     return reminders;

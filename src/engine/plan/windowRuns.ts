@@ -1,8 +1,7 @@
 import { roundHalfUp } from '../rounding';
-import { MINUTE_MS } from '../time';
+import { MARK_INTERVAL_MS, MINUTE_MS } from '../time';
 import { interpolateValue, type UvCurve } from '../uvCurve';
 
-const MARK_INTERVAL_MS = 5 * MINUTE_MS;
 const MIN_RUN_MINUTES = 10;
 const MIN_WINDOW_UV = 3;
 const MAX_WINDOW_UV = 6;

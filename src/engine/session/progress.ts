@@ -4,8 +4,8 @@ import { createUvCurve, type UvCurve } from '../uvCurve';
 
 export const SESSION_STAGES = ['spf', 'front', 'back', 'coolDown'] as const;
 export const SPF_STAGE_MS = 2 * MINUTE_MS;
-const COOL_DOWN_STAGE_MS = 5 * MINUTE_MS;
-const SUNSCREEN_DOSE_FACTOR = 0.5;
+export const COOL_DOWN_STAGE_MS = 5 * MINUTE_MS;
+export const SUNSCREEN_DOSE_FACTOR = 0.5;
 
 export type SessionStage = (typeof SESSION_STAGES)[number];
 export type SessionMode = 'running' | 'paused' | 'swimming';

@@ -1,7 +1,14 @@
 import type { ActiveSession, SessionAction, SessionEvent } from '../../schemas/activeSession';
+import type { Fitzpatrick } from '../../schemas/skin';
 import type { DoseRecords } from '../dose/dailyDose';
+import { getUtcOffsetAt } from '../uvCurve';
 import { calculateDayLimits } from './dayLimits';
 import { getProgressAt, observeClock } from './sessionClock';
+
+export interface LimitRecords extends DoseRecords {
+  /** The current skin type. It counts only if it is lighter than the session's own. */
+  fitzpatrick?: Fitzpatrick;
+}
 
 function appendEvent(
   session: ActiveSession,
@@ -23,22 +30,24 @@ export function recordSessionAction(
 }
 
 /**
- * Takes in time logged or redness reported since the start. Running exposure is limited at once.
+ * Applies the records that changed since the start. Running exposure is limited at once.
  * Returns `session` itself if it has ended or its limits are unchanged.
  */
 export function refreshSessionLimits(
   session: ActiveSession,
-  records: DoseRecords,
+  records: LimitRecords,
   nowMs: number,
 ): ActiveSession {
-  const { dayLimits: previousLimits, end } = getProgressAt(session, nowMs);
+  const { dayLimits: previousLimits, end, curve } = getProgressAt(session, nowMs);
   if (end) return session;
-  const dayLimits = calculateDayLimits({
-    ...records,
-    sessionLogs: records.sessionLogs.filter(({ id }) => id !== session.id),
-    date: session.date,
-    fitzpatrick: session.fitzpatrick,
-  });
+  const { date } = session;
+  const { fitzpatrick: currentType = session.fitzpatrick } = records;
+  const fitzpatrick = currentType < session.fitzpatrick ? currentType : session.fitzpatrick;
+  const sessionLogs = records.sessionLogs.filter(({ id }) => id !== session.id);
+  const dayLimits = calculateDayLimits(
+    { ...records, sessionLogs, date, fitzpatrick },
+    getUtcOffsetAt(curve, Date.parse(session.startedAt)),
+  );
   const isUnchanged =
     dayLimits.otherDose === previousLimits.otherDose &&
     dayLimits.limit === previousLimits.limit &&
@@ -50,7 +59,7 @@ export function refreshSessionLimits(
 /** Ends a pause or a swim under the limits that `records` now set. */
 export function resumeSession(
   session: ActiveSession,
-  records: DoseRecords,
+  records: LimitRecords,
   nowMs: number,
 ): ActiveSession {
   const refreshedSession = refreshSessionLimits(session, records, nowMs);

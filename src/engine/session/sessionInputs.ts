@@ -35,13 +35,16 @@ export interface SessionStartInput extends DoseRecords {
 
 function getPlannedFields(input: SessionStartInput, curve: UvCurve, date: string) {
   const { planDay, fitzpatrick, nowMs } = input;
+  const peakUv = Math.max(...(sliceCurveByDate(curve, date) ?? curve).map(({ uv }) => uv));
+  const spf = getRecommendedSpf(fitzpatrick, peakUv);
   if (planDay?.date === date && planDay.status !== 'rest' && planDay.frontMin > 0) {
     return {
       planDayId: planDay.id,
       plannedFrontMinutes: planDay.frontMin,
       plannedBackMinutes: planDay.backMin,
       baseMinutes: planDay.baseMinutes,
-      spf: planDay.spf,
+      // The skin type or the forecast can have changed since the day was planned.
+      spf: spf > planDay.spf ? spf : planDay.spf,
     };
   }
   const baseMinutes = calculateBaseMinutes(
@@ -49,13 +52,12 @@ function getPlannedFields(input: SessionStartInput, curve: UvCurve, date: string
     interpolateValue(curve, 'clearSkyUv', nowMs),
   );
   const sideMinutes = calculateSideMinutes(baseMinutes, INITIAL_EXPOSURE_PERCENT);
-  const peakUv = Math.max(...(sliceCurveByDate(curve, date) ?? curve).map(({ uv }) => uv));
   return {
     planDayId: null,
     plannedFrontMinutes: sideMinutes,
     plannedBackMinutes: sideMinutes,
     baseMinutes,
-    spf: getRecommendedSpf(fitzpatrick, peakUv),
+    spf,
   };
 }
 
@@ -67,7 +69,8 @@ export function freezeSessionInputs(id: string, input: SessionStartInput): Activ
   if (!coversTime(curve, nowMs)) return null;
 
   const date = getLocalDateAt(curve, nowMs);
-  const midnightMs = Date.parse(addDaysToDate(date, 1)) - getUtcOffsetAt(curve, nowMs) * MINUTE_MS;
+  const utcOffsetMinutes = getUtcOffsetAt(curve, nowMs);
+  const midnightMs = Date.parse(addDaysToDate(date, 1)) - utcOffsetMinutes * MINUTE_MS;
   const daylightEndMs = getDaylightEndTime(forecast.sunTimes, date, nowMs) ?? nowMs;
   const sunsetMs = Math.min(daylightEndMs, midnightMs);
   const hours = curve
@@ -83,7 +86,7 @@ export function freezeSessionInputs(id: string, input: SessionStartInput): Activ
     sunsetAt: toInstant(sunsetMs),
     fitzpatrick,
     hours,
-    dayLimits: calculateDayLimits({ ...input, date }),
+    dayLimits: calculateDayLimits({ ...input, date }, utcOffsetMinutes),
     isFirstOfDay: !input.sessionLogs.some((log) => log.date === date && log.countedDose > 0),
     events: [],
     lastObservedAt: toInstant(nowMs),

@@ -121,6 +121,18 @@ describe('checkSessionStart', () => {
     expect(checkStart(overrides).refusal).toBeNull();
   });
 
+  it.each([
+    ['ahead of', getTestDate(1), `${getTestDate(0)}T09:00:00.000Z`],
+    ['behind', getTestDate(-2), `${getTestDate(-1)}T01:00:00.000Z`],
+  ])('rests after a burn dated in a time zone %s the local one', (_, date, createdAt) => {
+    const skinReports = [{ ...buildRednessReport(date, 2), createdAt }];
+    expect(checkStart({ skinReports })).toEqual({ refusal: 'burnRestDay' });
+  });
+
+  it('raises the SPF of a plan day to that of a lighter skin type', () => {
+    expect(checkStart({ fitzpatrick: 2 })).toMatchObject({ session: { spf: 50 } });
+  });
+
   it('ends a polar day at local midnight', () => {
     const sunTimes = [
       { date: getTestDate(0), sunrise: null, sunset: null, polarState: 'day' as const },

@@ -9,7 +9,7 @@ import { useAndroidBackHandler } from '../../components/ui/useAndroidBackHandler
 import { useAppState } from '../../state/AppStateContext';
 import { submitCheckIn } from '../../state/checkIn/submitCheckIn';
 import { useComparisonPhoto } from '../../state/checkIn/useComparisonPhoto';
-import { useRednessReport } from '../../state/checkIn/useRednessReport';
+import { useRednessAnswer } from '../../state/checkIn/useRednessAnswer';
 import { usePhotoAnalysis } from '../../state/photos/usePhotoAnalysis';
 import type { PlanSnapshot } from '../../state/plan/getPlanSnapshot';
 import { useRecords } from '../../state/records/useRecords';
@@ -28,56 +28,51 @@ export function CheckInFlow({ activePlan }: { activePlan: PlanSnapshot }) {
     ({ planId, date }) => planId === plan.id && date === todayDate,
   );
   const guidePhoto = useComparisonPhoto(null);
-  const [reportedRedness, setReportedRedness] = useState<number | null>(null);
-  const [isTakingPhoto, setIsTakingPhoto] = useState(false);
-  const rednessReport = useRednessReport(todayDate);
+  const [answer, setAnswer] = useState<number | null>(null);
+  const [step, setStep] = useState<'question' | 'photo' | 'resultWithoutPhoto'>('question');
+  const { redness, changes, saveAnswer } = useRednessAnswer(todayDate);
   const { state, submitPhoto, discardPhoto } = usePhotoAnalysis((photo) =>
-    submitCheckIn(appState, { activePlan, photo, reportedRedness: reportedRedness ?? 0 }),
+    submitCheckIn(appState, activePlan, photo),
   );
 
+  // The answer is saved before the photo, which the user can abandon and the server can refuse.
+  function leaveQuestion(nextStep: typeof step) {
+    saveAnswer(answer ?? 0);
+    setStep(nextStep);
+  }
   function returnToQuestion() {
     discardPhoto();
-    setIsTakingPhoto(false);
+    setStep('question');
   }
-  const hasResult = checkIn !== undefined || rednessReport.result !== undefined;
-  useAndroidBackHandler(isTakingPhoto && !hasResult ? returnToQuestion : null);
+  useAndroidBackHandler(step === 'photo' && !checkIn ? returnToQuestion : null);
 
   const header = <ScreenHeader title={TITLE} />;
-  if (checkIn && state.status !== 'analyzing') {
-    const changes = state.status === 'analyzed' ? state.result : null;
+  const result = { header, date: todayDate, redness, changes };
+  if (checkIn) {
     return (
-      <SkinReportResult
-        header={header}
-        date={todayDate}
-        redness={checkIn.redness}
-        changes={changes}
-      >
+      <SkinReportResult {...result}>
         <CheckInPhotos checkIn={checkIn} />
         <ScoresCard checkIn={checkIn} targetShade={plan.targetShade} />
       </SkinReportResult>
     );
   }
-  if (rednessReport.result)
-    return <SkinReportResult header={header} date={todayDate} {...rednessReport.result} />;
+  if (step === 'resultWithoutPhoto') return <SkinReportResult {...result} />;
 
-  const withoutPhotoAction = reportedRedness
-    ? {
-        label: 'Report it without a photo',
-        onPress: () => rednessReport.submitReport(reportedRedness),
-      }
-    : undefined;
-  if (!isTakingPhoto) {
+  const createWithoutPhotoAction = (onPress: () => void) =>
+    answer ? { label: 'Report it without a photo', onPress } : undefined;
+  if (step === 'question') {
     return (
       <SorenessStep
         header={header}
         activePlan={activePlan}
-        redness={reportedRedness}
-        onChange={setReportedRedness}
-        onContinue={() => setIsTakingPhoto(true)}
-        withoutPhotoAction={withoutPhotoAction}
+        redness={answer}
+        onChange={setAnswer}
+        onContinue={() => leaveQuestion('photo')}
+        withoutPhotoAction={createWithoutPhotoAction(() => leaveQuestion('resultWithoutPhoto'))}
       />
     );
   }
+  const withoutPhotoAction = createWithoutPhotoAction(() => setStep('resultWithoutPhoto'));
   return (
     <ScreenFrame header={<ScreenHeader title={TITLE} onBack={returnToQuestion} />}>
       {state.status === 'idle' && (

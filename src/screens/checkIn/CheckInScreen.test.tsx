@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { SECOND_PLAN_DAY, submitCheckInPhoto } from '../../../test/helpers/checkInSteps';
 import {
@@ -7,6 +7,7 @@ import {
   type RenderedApp,
 } from '../../../test/helpers/renderApp';
 import { DAY_MS } from '../../engine/time';
+import { reportRedness } from '../../state/checkIn/reportRedness';
 
 function renderCheckIn(options: RenderAppOptions = {}) {
   return renderApp({ ...SECOND_PLAN_DAY, route: '/check-in', ...options });
@@ -93,6 +94,44 @@ test('a refused photo keeps nothing', async () => {
   expect(await screen.findByRole('button', { name: 'Retake' })).toBeOnTheScreen();
   expect(app.getAppState().records.getRecords('checkIn')).toEqual([]);
   expect(await listPhotoIds(app)).toEqual(photoIdsBefore);
+});
+
+test('a reported burn applies even if the photo is refused', async () => {
+  const app = await renderCheckIn({ photo: 'too-dark' });
+
+  await submitCheckInPhoto(/^Red or sore/);
+  await screen.findByRole('button', { name: 'Retake' });
+
+  await app.restartApp('/session');
+  expect(await screen.findByText(/^Sessions pause for two days/)).toBeOnTheScreen();
+});
+
+test('a red result is kept when the user leaves during the analysis', async () => {
+  const app = await renderCheckIn({ photo: 'portrait-burned' });
+  const { api, records } = app.getAppState();
+  const { analyzeCheckIn } = api;
+  jest.spyOn(api, 'analyzeCheckIn').mockImplementation(async (request) => {
+    const result = await analyzeCheckIn(request);
+    fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+    return result;
+  });
+
+  await submitCheckInPhoto();
+
+  await waitFor(() => expect(records.getRecords('checkIn')).toMatchObject([{ photoId: null }]), {
+    timeout: 30_000,
+  });
+  expect(records.getRecords('skinReport').at(-1)?.redness).toBeGreaterThanOrEqual(2);
+});
+
+test('a check-in shows the burn reported later on its date', async () => {
+  const app = await renderCheckIn();
+  await submitCheckInPhoto();
+  await screen.findByText('No redness');
+
+  reportRedness(app.getAppState(), '2027-01-19', 2);
+
+  expect(await screen.findByText('Time to rest')).toBeOnTheScreen();
 });
 
 test('a photo without a face is not uploaded', async () => {

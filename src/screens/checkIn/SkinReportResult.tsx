@@ -7,8 +7,8 @@ import { IconTile } from '../../components/ui/IconTile';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { useGoBack } from '../../components/ui/useGoBack';
 import { SPACING } from '../../constants/metrics';
+import { BURN_REDNESS, MILD_REDNESS } from '../../engine/checkIn/skinReports';
 import type { PlanDayChange } from '../../engine/plan/comparePlanDays';
-import { BURN_REDNESS } from '../../state/checkIn/reportBurn';
 import { BurnAdvice, DoctorNotice } from './BurnAdvice';
 import { PlanChanges } from './PlanChanges';
 import { getRednessTone } from './rednessText';
@@ -31,7 +31,7 @@ function summarizeResult(redness: number, changes: SkinReportResultProps['change
       detail: 'No sessions today or tomorrow, and shorter ones after that.',
     } as const;
   }
-  if (redness === 1) {
+  if (redness === MILD_REDNESS) {
     return {
       icon: 'hand-left',
       title: 'A little red',

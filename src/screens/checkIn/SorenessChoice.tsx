@@ -1,11 +1,12 @@
+import { View } from 'react-native';
+
 import { AppText } from '../../components/ui/AppText';
 import { FlexColumn, FlexRow } from '../../components/ui/Flex';
-import { IconGlyph } from '../../components/ui/IconGlyph';
 import { PressableSurface } from '../../components/ui/PressableSurface';
+import { RadioMark } from '../../components/ui/RadioMark';
 import { useThemeTokens } from '../../components/ui/useThemeTokens';
 import { REDNESS_COLORS } from '../../constants/colors';
 import { RADII, SPACING } from '../../constants/metrics';
-import { View } from 'react-native';
 import { SORENESS_ANSWERS } from './rednessText';
 
 interface SorenessChoiceProps {
@@ -52,11 +53,7 @@ export function SorenessChoice({ minRedness = 0, redness, onChange }: SorenessCh
                   {detail}
                 </AppText>
               </FlexColumn>
-              <IconGlyph
-                name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-                size={24}
-                color={isSelected ? 'action' : 'controlBorder'}
-              />
+              <RadioMark isSelected={isSelected} />
             </FlexRow>
           </PressableSurface>
         );

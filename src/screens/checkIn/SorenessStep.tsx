@@ -61,6 +61,11 @@ export function SorenessStep({
         />
       )}
       <SorenessChoice redness={redness} onChange={onChange} />
+      {withoutPhotoAction && (
+        <AppText variant="caption" color="secondaryText" align="center">
+          Once you go on, this answer is saved and can’t be lowered.
+        </AppText>
+      )}
     </ScreenFrame>
   );
 }

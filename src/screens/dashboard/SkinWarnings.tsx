@@ -1,14 +1,16 @@
 import { NoticeBanner } from '../../components/ui/NoticeBanner';
 import { requiresShade } from '../../engine/baseMinutes';
-import { isBurnRestDate } from '../../engine/checkIn/skinReports';
+import { addLocallyDatedReports, isBurnRestDate } from '../../engine/checkIn/skinReports';
 import type { CurrentConditions } from '../../engine/outlook/currentConditions';
+import type { Fitzpatrick } from '../../schemas/skin';
 import { useRecords } from '../../state/records/useRecords';
+import { useDailyDose } from '../../state/session/useDailyDose';
 import { useSkinProfile } from '../../state/skinProfile/useSkinProfile';
 
 /** The verdict is about the sun alone. These are the reasons for this user to stay out of it. */
 export function SkinWarnings({ conditions }: { conditions: CurrentConditions }) {
   const profile = useSkinProfile();
-  const skinReports = useRecords('skinReport');
+  const skinReports = addLocallyDatedReports(useRecords('skinReport'), conditions.utcOffsetMinutes);
 
   if (isBurnRestDate(skinReports, conditions.date)) {
     return (
@@ -30,5 +32,19 @@ export function SkinWarnings({ conditions }: { conditions: CurrentConditions }) 
       />
     );
   }
-  return null;
+  if (!profile || conditions.daylightEndMs === null) return null;
+  return <DailyLimitWarning date={conditions.date} fitzpatrick={profile.fitzpatrick} />;
+}
+
+function DailyLimitWarning({ date, fitzpatrick }: { date: string; fitzpatrick: Fitzpatrick }) {
+  const { countedDose, limit } = useDailyDose(date, fitzpatrick);
+  if (countedDose < limit) return null;
+  return (
+    <NoticeBanner
+      tone="danger"
+      icon="hourglass-outline"
+      title="You’ve had today’s sun"
+      message="Your daily limit is used up, so stay in the shade, whatever the UV."
+    />
+  );
 }

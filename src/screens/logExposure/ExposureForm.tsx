@@ -29,7 +29,7 @@ import { StepSlider } from './StepSlider';
 
 interface ExposureFormProps {
   header: ReactNode;
-  placeLabel: string;
+  locationLabel: string;
   dayCurve: UvCurve;
   range: TimeRange;
   span: ExposureSpan;
@@ -38,7 +38,7 @@ interface ExposureFormProps {
 }
 
 export function ExposureForm(props: ExposureFormProps) {
-  const { header, placeLabel, dayCurve, range, onSpanChange, children } = props;
+  const { header, locationLabel, dayCurve, range, onSpanChange, children } = props;
   const { records, services } = useAppState();
   const { formatRangeAt, formatTimeAt } = useFormatter();
   const showToast = useToast();
@@ -76,7 +76,7 @@ export function ExposureForm(props: ExposureFormProps) {
     >
       <SurfaceCard>
         <AppText variant="caption" color="secondaryText">
-          Today in {getCityName(placeLabel)}, {formatRangeAt(dayCurve, spanRange)}
+          Today in {getCityName(locationLabel)}, {formatRangeAt(dayCurve, spanRange)}
         </AppText>
         <ExposureChart dayCurve={dayCurve} range={spanRange} />
         <StepSlider

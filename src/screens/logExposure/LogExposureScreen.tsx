@@ -8,11 +8,11 @@ import { useGoBack } from '../../components/ui/useGoBack';
 import { type ExposureSpan, getLoggableRange } from '../../engine/dose/loggableRange';
 import { MINUTE_MS } from '../../engine/time';
 import { createUvCurve, getLocalDateAt, sliceCurveByDate } from '../../engine/uvCurve';
-import { useSessionPlace } from '../../state/session/useSessionPlace';
+import { useSessionLocation } from '../../state/session/useSessionLocation';
 import { useCurrentTime } from '../../state/useCurrentTime';
-import { ChangePlaceButton } from '../session/place/ChangePlaceButton';
-import { PlacePrompt } from '../session/place/PlacePrompt';
-import { StrongerPlaceNotice } from '../session/place/StrongerPlaceNotice';
+import { ChangeLocationButton } from '../session/location/ChangeLocationButton';
+import { LocationPrompt } from '../session/location/LocationPrompt';
+import { StrongerCityNotice } from '../session/location/StrongerCityNotice';
 import { ExposureForm } from './ExposureForm';
 
 /** Clamped to the day, this is the latest half hour of sun. */
@@ -21,20 +21,20 @@ const INITIAL_SPAN: ExposureSpan = { startMs: Infinity, durationMinutes: 30 };
 export function LogExposureScreen() {
   const goBack = useGoBack();
   const nowMs = useCurrentTime(MINUTE_MS);
-  const placeState = useSessionPlace(nowMs);
+  const locationState = useSessionLocation(nowMs);
   const [span, setSpan] = useState(INITIAL_SPAN);
   const header = <ScreenHeader kind="sheet" title="Log sun time" />;
-  const { place } = placeState;
+  const { location } = locationState;
 
-  if (placeState.isLoading || place.status !== 'resolved') {
+  if (locationState.isLoading || location.status !== 'resolved') {
     return (
       <ScreenFrame header={header}>
-        <PlacePrompt placeState={placeState} />
+        <LocationPrompt locationState={locationState} />
       </ScreenFrame>
     );
   }
 
-  const curve = createUvCurve(place.forecast.hours);
+  const curve = createUvCurve(location.forecast.hours);
   const dayCurve = sliceCurveByDate(curve, getLocalDateAt(curve, nowMs));
   const range = dayCurve && getLoggableRange(dayCurve, nowMs);
   if (!range) {
@@ -43,24 +43,24 @@ export function LogExposureScreen() {
         <StateMessage
           icon="moon-outline"
           title="No sun yet today"
-          message={`There has been no UV in ${getCityName(place.label)} today, so there is nothing to log.`}
+          message={`There has been no UV in ${getCityName(location.label)} today, so there is nothing to log.`}
           action={{ label: 'Got it', onPress: goBack }}
         />
-        <ChangePlaceButton placeState={placeState} />
+        <ChangeLocationButton locationState={locationState} />
       </ScreenFrame>
     );
   }
   return (
     <ExposureForm
       header={header}
-      placeLabel={place.label}
+      locationLabel={location.label}
       dayCurve={dayCurve}
       range={range}
       span={span}
       onSpanChange={setSpan}
     >
-      <StrongerPlaceNotice place={place} />
-      <ChangePlaceButton placeState={placeState} />
+      <StrongerCityNotice location={location} />
+      <ChangeLocationButton locationState={locationState} />
     </ExposureForm>
   );
 }

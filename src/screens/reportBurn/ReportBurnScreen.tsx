@@ -7,26 +7,28 @@ import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { StateIllustration } from '../../components/ui/StateIllustration';
 import { SPACING } from '../../constants/metrics';
-import { BURN_REDNESS } from '../../state/checkIn/reportBurn';
-import { useRednessReport } from '../../state/checkIn/useRednessReport';
-import { useLocalDate } from '../../state/forecast/useLocalDate';
+import { BURN_REDNESS } from '../../engine/checkIn/skinReports';
+import { useRednessAnswer } from '../../state/checkIn/useRednessAnswer';
+import { useLocalDay } from '../../state/location/useLocalDay';
 import { useActivePlan } from '../../state/plan/useActivePlan';
 import { DoctorNotice } from '../checkIn/BurnAdvice';
 import { SkinReportResult } from '../checkIn/SkinReportResult';
 import { SorenessChoice } from '../checkIn/SorenessChoice';
 
 export function ReportBurnScreen() {
-  const localDate = useLocalDate();
-  const date = useActivePlan()?.today?.date ?? localDate;
-  const [redness, setRedness] = useState(BURN_REDNESS);
-  const { result, submitReport } = useRednessReport(date);
+  const { today } = useLocalDay();
+  const date = useActivePlan()?.today?.date ?? today;
+  const [answer, setAnswer] = useState(BURN_REDNESS);
+  const { redness, changes, saveAnswer } = useRednessAnswer(date);
   const header = <ScreenHeader kind="sheet" title="I’m burned" />;
 
-  if (result) return <SkinReportResult header={header} date={date} {...result} />;
+  if (changes) {
+    return <SkinReportResult header={header} date={date} redness={redness} changes={changes} />;
+  }
   return (
     <ScreenFrame
       header={header}
-      footer={<ActionButton label="Report the burn" onPress={() => submitReport(redness)} />}
+      footer={<ActionButton label="Report the burn" onPress={() => saveAnswer(answer)} />}
     >
       <StateIllustration icon="flame-outline" />
       <FlexColumn gap="small" style={{ marginBottom: SPACING.small }}>
@@ -38,8 +40,8 @@ export function ReportBurnScreen() {
           be undone.
         </AppText>
       </FlexColumn>
-      <SorenessChoice minRedness={BURN_REDNESS} redness={redness} onChange={setRedness} />
-      {redness > BURN_REDNESS && <DoctorNotice />}
+      <SorenessChoice minRedness={BURN_REDNESS} redness={answer} onChange={setAnswer} />
+      {answer > BURN_REDNESS && <DoctorNotice />}
     </ScreenFrame>
   );
 }

@@ -3,16 +3,15 @@ import { FlexColumn, FlexRow } from '../../components/ui/Flex';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import type { DailyDose } from '../../engine/dose/dailyDose';
 
-/** A day's dose as a share of its limit, which it can exceed. */
 export function DailyLimitMeter({ title, dose }: { title: string; dose: DailyDose }) {
   const isLimitReached = dose.countedDose >= dose.limit;
-  const fraction = dose.limit > 0 ? dose.countedDose / dose.limit : 1;
+  const fraction = isLimitReached ? 1 : dose.countedDose / dose.limit;
   return (
     <FlexColumn gap="small">
       <FlexRow wrap justify="space-between" gap="tiny">
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText color={isLimitReached ? 'danger' : 'secondaryText'}>
-          {Math.round(fraction * 100)}% of your limit
+          {isLimitReached ? 'Limit reached' : `${Math.round(fraction * 100)}% of your limit`}
         </AppText>
       </FlexRow>
       <ProgressBar
@@ -20,6 +19,11 @@ export function DailyLimitMeter({ title, dose }: { title: string; dose: DailyDos
         progress={fraction}
         color={isLimitReached ? 'danger' : 'accent'}
       />
+      {dose.isLimitedAfterRedness && (
+        <AppText variant="caption" color="secondaryText">
+          Your limit is lower for now because your skin reddened.
+        </AppText>
+      )}
     </FlexColumn>
   );
 }

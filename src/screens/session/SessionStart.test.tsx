@@ -13,7 +13,7 @@ import { updateSettings } from '../../state/settings/updateSettings';
 const PLAN_OPTIONS = { ...SESSION_OPTIONS, history: { plans: [{ elapsedDays: 2 }] } };
 const SILENCED_TITLE = 'Locking your phone silences alerts';
 
-test('shows the plan day, the place, and the minutes with and without sunscreen', async () => {
+test('shows the plan day, the location, and the minutes with and without sunscreen', async () => {
   await renderApp(PLAN_OPTIONS);
   expect(await screen.findByText('Day 3 of 5')).toBeOnTheScreen();
   expect(screen.getByText(/^London/)).toBeOnTheScreen();
@@ -94,4 +94,12 @@ test('asks a traveller without a position where they are', async () => {
   await app.restartApp('/session');
   await pressButton(app, /^London.*Your plan’s destination/);
   expect(screen.getByText('Day 3 of 5')).toBeOnTheScreen();
+});
+
+test('lets a traveller with only an old position name another city', async () => {
+  const app = await renderApp(SESSION_OPTIONS);
+  app.services.location.setPosition('unavailable');
+  await app.restartApp('/session');
+  await pressButton(app, 'Somewhere else');
+  expect(app.getPathname()).toBe('/city-search');
 });

@@ -15,6 +15,7 @@ function createReconciler({ notifier, clock }: Services) {
   const enqueueTask = createTaskQueue();
   /** The JSON of each request scheduled since launch. A force-stop drops Android's alarms. */
   const scheduledTexts = new Map<string, string>();
+  let wereAlarmsExact = true;
 
   async function cancelRequest(id: string) {
     scheduledTexts.delete(id);
@@ -27,7 +28,13 @@ function createReconciler({ notifier, clock }: Services) {
   }
 
   async function applyRequests(idPrefix: string, requests: readonly NotificationRequest[]) {
-    const scheduledIds = await notifier.getScheduledNotificationIds();
+    const [scheduledIds, areAlarmsExact] = await Promise.all([
+      notifier.getScheduledNotificationIds(),
+      notifier.canScheduleExactAlarms(),
+    ]);
+    // An alarm that was set without Android's permission stays inexact until it is set again.
+    if (areAlarmsExact && !wereAlarmsExact) scheduledTexts.clear();
+    wereAlarmsExact = areAlarmsExact;
     const expectedIds = new Set(requests.map(({ id }) => id));
     const obsoleteIds = scheduledIds.filter(
       (id) => id.startsWith(idPrefix) && !expectedIds.has(id),

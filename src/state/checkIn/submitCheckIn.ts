@@ -1,26 +1,20 @@
 import { getRednessByDate } from '../../engine/checkIn/skinReports';
-import type { PlanDayChange } from '../../engine/plan/comparePlanDays';
 import { toInstant } from '../../engine/time';
 import type { AppState } from '../createAppState';
+import { ignoreError } from '../createTaskQueue';
 import { keepPhoto, type TemporaryPhoto } from '../photos/keepPhoto';
 import type { PlanSnapshot } from '../plan/getPlanSnapshot';
 import { findComparisonPhoto } from './findComparisonPhoto';
-import { trackPlanChanges } from './trackPlanChanges';
-
-interface CheckInInput {
-  activePlan: PlanSnapshot;
-  photo: TemporaryPhoto;
-  reportedRedness: number;
-}
 
 async function requestAnalysis(
   appState: AppState,
-  { activePlan, photo, reportedRedness }: CheckInInput,
+  activePlan: PlanSnapshot,
+  photo: TemporaryPhoto,
 ) {
   const { api, records, services } = appState;
   const { plan, planDays, todayDate } = activePlan;
   const comparisonPhoto = await findComparisonPhoto(appState);
-  const earlierRedness = getRednessByDate(records.getRecords('skinReport')).get(todayDate) ?? 0;
+  const reportedRedness = getRednessByDate(records.getRecords('skinReport')).get(todayDate) ?? 0;
   return api.analyzeCheckIn({
     currentPhoto: await services.photoStore.createUploadPart(photo.uri),
     previousPhoto:
@@ -31,7 +25,7 @@ async function requestAnalysis(
       targetShade: plan.targetShade,
       planDays,
       previousCheckIns: records.getRecords('checkIn').filter(({ planId }) => planId === plan.id),
-      reportedRedness: Math.max(reportedRedness, earlierRedness),
+      reportedRedness,
       previousPhotoRedness: comparisonPhoto?.redness,
       previousPhotoTanLevel: comparisonPhoto?.tanLevel,
     },
@@ -40,27 +34,34 @@ async function requestAnalysis(
 
 /**
  * Analyses the photo and saves the check-in at once, so that a red result cannot be retaken away.
- * The changes are derived on the phone, which also knows of burn reports and partial sessions.
+ * The plan's days are derived on the phone, which also knows of burn reports and partial sessions.
  */
 export async function submitCheckIn(
   appState: AppState,
-  input: CheckInInput,
-): Promise<PlanDayChange[]> {
-  const { records, services } = appState;
-  const { activePlan, photo } = input;
-  const { planDays, ...scores } = await requestAnalysis(appState, input);
-  await keepPhoto(appState, photo);
+  activePlan: PlanSnapshot,
+  photo: TemporaryPhoto,
+): Promise<void> {
+  const { account, records, services } = appState;
+  const userId = account.store.getState().user?.id;
+  const { planDays, ...scores } = await requestAnalysis(appState, activePlan, photo);
+  if (account.store.getState().user?.id !== userId) return;
 
+  // Leaving the screen deletes the temporary photo, and a full disk refuses it. The scores stay.
+  const photoId = await keepPhoto(appState, photo).then(
+    () => photo.id,
+    () => null,
+  );
   const report = {
     ...scores,
     planId: activePlan.plan.id,
     date: activePlan.todayDate,
     createdAt: toInstant(services.clock.getTime()),
   };
-  return trackPlanChanges(appState, () =>
-    records.saveRecords({
-      checkIn: [{ ...report, id: services.createId(), photoId: photo.id }],
+  // After a failed write the records stay in memory, and the write queue reports and retries it.
+  await records
+    .saveRecords({
+      checkIn: [{ ...report, id: services.createId(), photoId }],
       skinReport: [{ ...report, id: services.createId() }],
-    }),
-  );
+    })
+    .catch(ignoreError);
 }

@@ -1,6 +1,6 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
-import { getLocalDate, MINUTE_MS } from '../../engine/time';
+import { getLocalDate, UTC_OFFSET_STEP_MS } from '../../engine/time';
 import { combineUnsubscribes } from '../addResumeListener';
 import { useAppState } from '../AppStateContext';
 import { useCurrentTime } from '../useCurrentTime';
@@ -9,7 +9,7 @@ import { getLocalUtcOffset } from './getLocalUtcOffset';
 /** Today's date at the Dashboard's location. `nowMs` advances every 15 minutes. */
 export function useLocalDay() {
   const appState = useAppState();
-  const nowMs = useCurrentTime(15 * MINUTE_MS);
+  const nowMs = useCurrentTime(UTC_OFFSET_STEP_MS);
   const subscribe = useCallback(
     (listener: () => void) =>
       combineUnsubscribes([

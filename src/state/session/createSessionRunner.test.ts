@@ -12,8 +12,10 @@ import {
   getAlertKind,
   type SessionPhone,
 } from '../../../test/helpers/createSessionPhone';
+import { getSessionState } from '../../engine/session/sessionState';
 import { MINUTE_MS, toInstant } from '../../engine/time';
 import { updateSettings } from '../settings/updateSettings';
+import { saveSkinProfile } from '../skinProfile/saveSkinProfile';
 import { getCueText } from './alertText';
 
 let phone: SessionPhone;
@@ -136,6 +138,46 @@ describe('a change during the session', () => {
     await phone.appState.records.saveRecords({ skinReport });
     await phone.advanceToMinute(4.1);
     expect(listPresentedAlerts().map(([kind]) => kind)).toEqual(['stop']);
+  });
+
+  it('tells a swimmer to leave the water when a burn report arrives', async () => {
+    await phone.advanceToMinute(3);
+    phone.runner.recordAction('swim');
+    await phone.advanceToMinute(4);
+    const skinReport = [buildRednessReport(DEFAULT_START_DATE, 2)];
+    await phone.appState.records.saveRecords({ skinReport });
+    expect(phone.services.cuePlayer.spokenTexts.at(-1)).toBe(getCueText('swimLimit'));
+  });
+
+  it.each([
+    [1, 160],
+    [6, 240],
+  ] as const)(
+    'sets the limit after a change to skin type %i to %i',
+    async (fitzpatrick, expectedLimit) => {
+      const profile = {
+        id: 'profile',
+        aiFitzpatrick: null,
+        undertone: 'warm',
+        tanLevel: 0,
+      } as const;
+      await saveSkinProfile(phone.appState, { ...profile, fitzpatrick, photo: null });
+      expect(getSessionState(phone.getView().session, getMinuteTime(0)).dailyLimit).toBe(
+        expectedLimit,
+      );
+    },
+  );
+
+  it('schedules its alerts again once exact alarms are allowed', async () => {
+    const { notifier } = phone.services;
+    notifier.setExactAlarmsAllowed(false);
+    await phone.setLocked(true);
+    notifier.setExactAlarmsAllowed(true);
+    notifier.calls.length = 0;
+    await phone.setLocked(false);
+    expect(notifier.calls).toEqual(
+      notifier.getPendingNotifications().map((request) => ({ method: 'schedule', request })),
+    );
   });
 
   it('ends exposure when the clock was set back while the phone was locked', async () => {

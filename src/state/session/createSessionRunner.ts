@@ -15,10 +15,12 @@ import type { Unsubscribe } from '../../services/types';
 import { combineUnsubscribes } from '../addResumeListener';
 import type { AppState } from '../createAppState';
 import { ignoreError } from '../createTaskQueue';
+import { getSkinProfile } from '../skinProfile/getSkinProfile';
 import { createAlertDispatcher } from './createAlertDispatcher';
 import { createCueOutput } from './createCueOutput';
 import { createSessionStorage } from './createSessionStorage';
 import { getDoseRecords } from './getDoseRecords';
+import { removeExpiredSessionLogs } from './retainedSessionLogs';
 import { createSnapshot, EMPTY_SNAPSHOT, getNextUpdateTime } from './sessionSnapshot';
 
 export type SessionRunner = ReturnType<typeof createSessionRunner>;
@@ -33,6 +35,10 @@ export function createSessionRunner(appState: AppState) {
   const dispatcher = createAlertDispatcher(appState, cueOutput.playCues);
   const getSession = () => storage.getValue()?.session ?? null;
   const isRunning = () => storage.getValue()?.isLogSaved === false;
+  const getLimitRecords = () => ({
+    ...getDoseRecords(records),
+    fitzpatrick: getSkinProfile(records)?.fitzpatrick,
+  });
   let cancelTimer: CancelTimer | undefined;
   let isKeptAwake = false;
 
@@ -78,9 +84,7 @@ export function createSessionRunner(appState: AppState) {
       cuePlayer.stopSpeech();
       dispatcher.skipDueCues(getSession(), clock.getTime());
     }
-    changeSession((session, nowMs) =>
-      refreshSessionLimits(session, getDoseRecords(records), nowMs),
-    );
+    changeSession((session, nowMs) => refreshSessionLimits(session, getLimitRecords(), nowMs));
   }
 
   function handleLifecycleChange(isForeground: boolean) {
@@ -118,7 +122,7 @@ export function createSessionRunner(appState: AppState) {
     },
 
     resumeSession: () =>
-      changeSession((session, nowMs) => resumeSession(session, getDoseRecords(records), nowMs)),
+      changeSession((session, nowMs) => resumeSession(session, getLimitRecords(), nowMs)),
 
     markSummarySeen() {
       const stored = storage.getValue();
@@ -129,6 +133,7 @@ export function createSessionRunner(appState: AppState) {
 
     /** The returned function stops the runner and leaves the scheduled alerts in place. */
     start(): Unsubscribe {
+      removeExpiredSessionLogs(appState);
       dispatcher.skipDueCues(getSession(), clock.getTime());
       return combineUnsubscribes([
         storage.subscribe(handleDataChange),

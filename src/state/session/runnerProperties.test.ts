@@ -34,6 +34,19 @@ const scenarioArbitrary = fc.record({
 
 type Scenario = typeof scenarioArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
+/** Jumps from one scheduled alert to the next, which skips the timer's tick of each second. */
+async function advanceByAlerts(
+  { services: { clock, notifier } }: SessionPhone,
+  durationMs: number,
+) {
+  const endMs = clock.getTime() + durationMs;
+  await clock.advanceTime(0);
+  while (clock.getTime() < endMs) {
+    const [nextAlert] = notifier.getPendingNotifications();
+    await clock.setTime(Math.min(endMs, nextAlert?.triggerTime ?? endMs));
+  }
+}
+
 /** Starts a session, runs the steps and then the rest of the day. Returns each session's last state. */
 async function runScenario(phone: SessionPhone, { peakUv, fitzpatrick, steps }: Scenario) {
   const request = {
@@ -56,7 +69,7 @@ async function runScenario(phone: SessionPhone, { peakUv, fitzpatrick, steps }: 
   for (const { action, durationSeconds } of steps) {
     recordSession();
     await actions[action]();
-    await phone.services.clock.advanceTime(durationSeconds * SECOND_MS);
+    await advanceByAlerts(phone, durationSeconds * SECOND_MS);
     await (action === 'terminate' ? phone.relaunchApp() : phone.setLocked(false));
   }
   await phone.setLocked(true);
@@ -111,5 +124,5 @@ it('keeps its alerts, limits and screen lock right through any sequence of actio
     expectWithinDailyLimit(phone, sessions);
     expect(phone.services.system.isKeepAwakeEnabled).toBe(false);
   });
-  await fc.assert(property, { seed: 20270607, numRuns: 30 });
+  await fc.assert(property, { seed: 20270607, numRuns: 60 });
 });

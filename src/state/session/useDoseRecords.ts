@@ -1,14 +1,10 @@
-import { useMemo } from 'react';
+import { useSyncExternalStore } from 'react';
 
 import type { DoseRecords } from '../../engine/dose/dailyDose';
-import { useRecords } from '../records/useRecords';
+import { useAppState } from '../AppStateContext';
+import { getDoseRecords } from './getDoseRecords';
 
 export function useDoseRecords(): DoseRecords {
-  const sessionLogs = useRecords('sessionLog');
-  const exposureLogs = useRecords('exposureLog');
-  const skinReports = useRecords('skinReport');
-  return useMemo(
-    () => ({ sessionLogs, exposureLogs, skinReports }),
-    [sessionLogs, exposureLogs, skinReports],
-  );
+  const { records } = useAppState();
+  return useSyncExternalStore(records.subscribe, () => getDoseRecords(records));
 }

@@ -1,25 +1,19 @@
-import { useMutation } from '@tanstack/react-query';
-
-import { describeError } from '../../../components/describeError';
 import { ActionButton } from '../../../components/ui/ActionButton';
-import { NoticeBanner } from '../../../components/ui/NoticeBanner';
 import { StateMessage } from '../../../components/ui/StateMessage';
+import { BURN_REDNESS } from '../../../engine/checkIn/skinReports';
 import { useAppState } from '../../../state/AppStateContext';
-import { reportBurn } from '../../../state/checkIn/reportBurn';
+import { reportRedness } from '../../../state/checkIn/reportRedness';
 import { StartFrame } from './StartFrame';
 
 export function RednessQuestion({ date, onHealed }: { date: string; onHealed: () => void }) {
   const appState = useAppState();
-  const report = useMutation({ mutationFn: () => reportBurn(appState, date) });
   return (
     <StartFrame
       footer={
         <>
-          {report.error && <NoticeBanner tone="danger" message={describeError(report.error)} />}
           <ActionButton
             label="Yes, still red or sore"
-            isBusy={report.isPending}
-            onPress={() => report.mutate()}
+            onPress={() => reportRedness(appState, date, BURN_REDNESS)}
           />
           <ActionButton variant="secondary" label="No, it has healed" onPress={onHealed} />
         </>

@@ -6,7 +6,7 @@ import { ListGroup } from '../../../components/ui/ListGroup';
 import { ListRow } from '../../../components/ui/ListRow';
 import { StateMessage } from '../../../components/ui/StateMessage';
 import { findNextModerateTime } from '../../../engine/outlook/currentConditions';
-import type { ResolvedPlace } from '../../../engine/session/sessionPlace';
+import type { ResolvedLocation } from '../../../engine/session/sessionLocation';
 import type { SessionRefusal } from '../../../engine/session/sessionStart';
 import { createUvCurve, getLocalDateAt } from '../../../engine/uvCurve';
 
@@ -64,14 +64,14 @@ const REFUSAL_TEXTS: Record<SessionRefusal, RefusalText> = {
 
 interface RefusalMessageProps {
   refusal: SessionRefusal;
-  place: ResolvedPlace;
+  location: ResolvedLocation;
   nowMs: number;
 }
 
-export function RefusalMessage({ refusal, place, nowMs }: RefusalMessageProps) {
+export function RefusalMessage({ refusal, location, nowMs }: RefusalMessageProps) {
   const { formatTimeAt } = useFormatter();
   const { showsNextTime, ...text } = REFUSAL_TEXTS[refusal];
-  const curve = createUvCurve(place.forecast.hours);
+  const curve = createUvCurve(location.forecast.hours);
   const nextTimeMs = showsNextTime ? findNextModerateTime(curve, nowMs, 'clearSkyUv') : null;
   const formatDayAt = (timeMs: number) =>
     formatRelativeDate(getLocalDateAt(curve, timeMs), getLocalDateAt(curve, nowMs));
@@ -83,7 +83,7 @@ export function RefusalMessage({ refusal, place, nowMs }: RefusalMessageProps) {
           <ListRow
             icon="partly-sunny-outline"
             title={`${formatDayAt(nextTimeMs)} at ${formatTimeAt(curve, nextTimeMs)}`}
-            subtitle={`Next UV 3–6 in ${getCityName(place.label)}`}
+            subtitle={`Next UV 3–6 in ${getCityName(location.label)}`}
           />
         </ListGroup>
       )}

@@ -24,10 +24,10 @@ export type AllowedStart = Extract<SessionStartCheck, { refusal: null }>;
 interface SessionPreviewProps {
   check: AllowedStart;
   overline: string;
-  placeLabel: string;
+  locationLabel: string;
 }
 
-export function SessionPreview({ check, overline, placeLabel }: SessionPreviewProps) {
+export function SessionPreview({ check, overline, locationLabel }: SessionPreviewProps) {
   const { scheme } = useThemeTokens();
   const { width } = useWindowDimensions();
   const { session, withSunscreen, withoutSunscreen } = check;
@@ -48,7 +48,7 @@ export function SessionPreview({ check, overline, placeLabel }: SessionPreviewPr
           <FlexRow gap="tiny">
             <IconGlyph name="location" size={16} />
             <AppText variant="bodyStrong" align="center" maxFontSizeMultiplier={1.5}>
-              {placeLabel}
+              {locationLabel}
             </AppText>
           </FlexRow>
           <AppText variant="caption" align="center" maxFontSizeMultiplier={1.5}>

@@ -10,14 +10,14 @@ import { useAlertAccess } from '../../../state/alerts/useAlertAccess';
 import { useServices } from '../../../state/AppStateContext';
 import { useActivePlan } from '../../../state/plan/useActivePlan';
 import { useDoseRecords } from '../../../state/session/useDoseRecords';
-import { useSessionPlace } from '../../../state/session/useSessionPlace';
+import { useSessionLocation } from '../../../state/session/useSessionLocation';
 import { useSkinProfile } from '../../../state/skinProfile/useSkinProfile';
 import { useCurrentTime } from '../../../state/useCurrentTime';
 import { AlertAccessNotice } from '../AlertAccessNotice';
 import { CutNotices } from '../CutNotices';
-import { ChangePlaceButton } from '../place/ChangePlaceButton';
-import { PlacePrompt } from '../place/PlacePrompt';
-import { StrongerPlaceNotice } from '../place/StrongerPlaceNotice';
+import { ChangeLocationButton } from '../location/ChangeLocationButton';
+import { LocationPrompt } from '../location/LocationPrompt';
+import { StrongerCityNotice } from '../location/StrongerCityNotice';
 import { PlanNotice } from './PlanNotice';
 import { RednessQuestion } from './RednessQuestion';
 import { RefusalMessage } from './RefusalMessage';
@@ -49,21 +49,21 @@ export function SessionStart() {
   const profile = useSkinProfile();
   const activePlan = useActivePlan();
   const doseRecords = useDoseRecords();
-  const placeState = useSessionPlace(nowMs);
+  const locationState = useSessionLocation(nowMs);
   const alertAccess = useAlertAccess();
   const [isHealed, setIsHealed] = useState(false);
-  const { place } = placeState;
+  const { location } = locationState;
 
-  if (!profile || placeState.isLoading || place.status !== 'resolved') {
+  if (!profile || locationState.isLoading || location.status !== 'resolved') {
     return (
       <StartFrame>
-        {profile ? <PlacePrompt placeState={placeState} /> : <SkinTypePrompt />}
+        {profile ? <LocationPrompt locationState={locationState} /> : <SkinTypePrompt />}
       </StartFrame>
     );
   }
 
   const planDay = activePlan?.today ?? null;
-  const { forecast, isAtDestination } = place;
+  const { forecast, isAtDestination } = location;
   const { fitzpatrick } = profile;
   const request = { fitzpatrick, forecast, planDay: isAtDestination ? planDay : null };
   const check = checkSessionStart(PREVIEW_SESSION_ID, { ...request, ...doseRecords, nowMs });
@@ -71,9 +71,9 @@ export function SessionStart() {
   if (check.refusal) {
     return (
       <StartFrame footer={<ActionButton label="Got it" onPress={goBack} />}>
-        <RefusalMessage refusal={check.refusal} place={place} nowMs={nowMs} />
-        <StrongerPlaceNotice place={place} />
-        <ChangePlaceButton placeState={placeState} />
+        <RefusalMessage refusal={check.refusal} location={location} nowMs={nowMs} />
+        <StrongerCityNotice location={location} />
+        <ChangeLocationButton locationState={locationState} />
       </StartFrame>
     );
   }
@@ -96,9 +96,9 @@ export function SessionStart() {
       }
     >
       <AlertAccessNotice problem={alertAccess.problem} />
-      <SessionPreview check={check} overline={overline} placeLabel={place.label} />
+      <SessionPreview check={check} overline={overline} locationLabel={location.label} />
       <CutNotices cuts={check.withSunscreen.cuts} />
-      <StrongerPlaceNotice place={place} />
+      <StrongerCityNotice location={location} />
       {activePlan && planDay && (
         <PlanNotice
           plan={activePlan.plan}
@@ -107,7 +107,7 @@ export function SessionStart() {
           nowMs={nowMs}
         />
       )}
-      <ChangePlaceButton placeState={placeState} />
+      <ChangeLocationButton locationState={locationState} />
     </StartFrame>
   );
 }

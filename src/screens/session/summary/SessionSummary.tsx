@@ -12,12 +12,12 @@ import { StatusChip } from '../../../components/ui/StatusChip';
 import { SurfaceCard } from '../../../components/ui/SurfaceCard';
 import { useGoBack } from '../../../components/ui/useGoBack';
 import { SPACING } from '../../../constants/metrics';
-import { calculateDailyDose } from '../../../engine/dose/dailyDose';
+import { toWholeMinutes } from '../../../engine/history/dailyTotals';
 import type { SessionEndReason } from '../../../engine/session/progress';
 import { createSessionLog } from '../../../engine/session/sessionLog';
 import { useServices } from '../../../state/AppStateContext';
 import type { SessionView } from '../../../state/session/sessionSnapshot';
-import { useDoseRecords } from '../../../state/session/useDoseRecords';
+import { useDailyDose } from '../../../state/session/useDailyDose';
 import { useSessionRunner } from '../../../state/session/useSessionRunner';
 import { CutNotices } from '../CutNotices';
 import { DailyLimitMeter } from '../DailyLimitMeter';
@@ -47,13 +47,11 @@ export function SessionSummary({ view, endReason, onStartAnother }: SessionSumma
   const { formatTime } = useFormatter();
   const goBack = useGoBack();
   const { session } = view;
-  const { date, fitzpatrick } = session;
-  const dose = calculateDailyDose({ ...useDoseRecords(), date, fitzpatrick });
+  const dose = useDailyDose(session.date, session.fitzpatrick);
   useEffect(markSummarySeen, [markSummarySeen]);
 
   const log = createSessionLog(session, clock.getTime());
   if (!log) return null;
-  const toMinutes = (seconds: number) => Math.floor(seconds / 60);
   const formatInstant = (instant: string) => formatTime(Date.parse(instant), log.utcOffsetMinutes);
   const isAfterSunset = clock.getTime() > Date.parse(session.sunsetAt);
 
@@ -65,7 +63,7 @@ export function SessionSummary({ view, endReason, onStartAnother }: SessionSumma
       <StageRing stageDurations={view.stageDurations} size={RING_SIZE}>
         <PoseFigure pose="shade" width={84} />
         <AppText variant="display" maxFontSizeMultiplier={1}>
-          {toMinutes(log.frontSec + log.backSec)} min
+          {toWholeMinutes(log.frontSec + log.backSec)} min
         </AppText>
         <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.2}>
           in the sun
@@ -89,8 +87,8 @@ export function SessionSummary({ view, endReason, onStartAnother }: SessionSumma
           )}
         </FlexRow>
         <FlexRow wrap align="flex-start">
-          <StatFigure label="Front" value={`${toMinutes(log.frontSec)} min`} />
-          <StatFigure label="Back" value={`${toMinutes(log.backSec)} min`} />
+          <StatFigure label="Front" value={`${toWholeMinutes(log.frontSec)} min`} />
+          <StatFigure label="Back" value={`${toWholeMinutes(log.backSec)} min`} />
           <StatFigure label="Sunscreen" value={log.spfApplied ? `SPF ${session.spf}` : 'None'} />
         </FlexRow>
         <DailyLimitMeter title="Day’s dose" dose={dose} />

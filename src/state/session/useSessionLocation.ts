@@ -1,28 +1,26 @@
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { convertPlanForecast } from '../../engine/session/placeForecast';
-import { listPlaceOptions, type PlaceSource } from '../../engine/session/plausiblePlaces';
-import { resolveSessionPlace } from '../../engine/session/sessionPlace';
+import { convertPlanForecast } from '../../engine/session/locationForecast';
+import { listLocationOptions, type LocationSource } from '../../engine/session/candidateLocations';
+import { resolveSessionLocation } from '../../engine/session/sessionLocation';
 import { useAppState } from '../AppStateContext';
 import { useForecast } from '../forecast/useForecast';
 import { useDeviceLocation } from '../location/useDeviceLocation';
 import { useActivePlan } from '../plan/useActivePlan';
-import { useRecords } from '../records/useRecords';
 import { useSettings } from '../settings/useSettings';
 
-export type SessionPlaceState = ReturnType<typeof useSessionPlace>;
+export type SessionLocationState = ReturnType<typeof useSessionLocation>;
 
 /** Where the user is in the sun, and the UV that time there is counted at. It works offline. */
-export function useSessionPlace(nowMs: number) {
+export function useSessionLocation(nowMs: number) {
   const { forecastCache, deviceLocation } = useAppState();
   const { coordinates: phonePosition, status } = useDeviceLocation();
   const chosenCity = useSettings().manualLocation;
   const activePlan = useActivePlan();
-  const plan = activePlan?.today ? activePlan.plan : null;
-  const planForecast = useRecords('planForecast').find(({ id }) => id === plan?.id);
-  const destination = plan?.destination ?? null;
-  const [selectedSource, selectSource] = useState<PlaceSource | null>(null);
+  const planForecast = activePlan?.planForecast;
+  const destination = activePlan?.today ? activePlan.plan.destination : null;
+  const [selectedSource, selectSource] = useState<LocationSource | null>(null);
 
   const queries = [useForecast(phonePosition), useForecast(chosenCity), useForecast(destination)];
   const cachedForecasts = useStore(forecastCache.store, ({ forecasts }) => forecasts);
@@ -36,19 +34,19 @@ export function useSessionPlace(nowMs: number) {
     }),
     [phonePosition, status, chosenCity, destination],
   );
-  const place = useMemo(() => {
+  const location = useMemo(() => {
     const planForecasts =
       destination && planForecast ? [{ ...destination, ...convertPlanForecast(planForecast) }] : [];
     const forecasts = [...cachedForecasts, ...planForecasts];
-    return resolveSessionPlace({ ...evidence, forecasts, selectedSource, nowMs });
+    return resolveSessionLocation({ ...evidence, forecasts, selectedSource, nowMs });
   }, [evidence, cachedForecasts, destination, planForecast, selectedSource, nowMs]);
 
   const isFetching = queries.some((query) => query.isFetching);
   return {
-    place,
+    location,
     /** The stored position can be from before a flight, so nothing is decided while locating. */
-    isLoading: status === 'locating' || (place.status === 'noUvData' && isFetching),
-    hasOtherOptions: listPlaceOptions(evidence).length > 1,
+    isLoading: status === 'locating' || (location.status === 'noUvData' && isFetching),
+    canChangeAnswer: listLocationOptions(evidence).length > 0,
     selectSource,
     refresh: () =>
       Promise.all([deviceLocation.updateLocation(), ...queries.map((query) => query.refresh())]),

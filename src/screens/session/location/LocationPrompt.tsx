@@ -6,19 +6,19 @@ import { ListGroup } from '../../../components/ui/ListGroup';
 import { ListRow } from '../../../components/ui/ListRow';
 import { SkeletonBlock } from '../../../components/ui/SkeletonBlock';
 import { StateMessage } from '../../../components/ui/StateMessage';
-import type { PlaceSource } from '../../../engine/session/plausiblePlaces';
-import type { SessionPlaceState } from '../../../state/session/useSessionPlace';
+import type { LocationSource } from '../../../engine/session/candidateLocations';
+import type { SessionLocationState } from '../../../state/session/useSessionLocation';
 
-const SOURCE_NAMES: Record<PlaceSource, string> = {
+const SOURCE_NAMES: Record<LocationSource, string> = {
   phone: 'Where your phone last was',
   chosenCity: 'The city you chose',
   destination: 'Your plan’s destination',
 };
 
-/** What stands between the user and a known UV: loading, a question, or missing data. */
-export function PlacePrompt({ placeState }: { placeState: SessionPlaceState }) {
+/** The states of an unresolved location: loading, ambiguous, or without UV data. */
+export function LocationPrompt({ locationState }: { locationState: SessionLocationState }) {
   const router = useRouter();
-  const { place, isLoading, selectSource, refresh } = placeState;
+  const { location, isLoading, selectSource, refresh } = locationState;
   const cityAction = { label: 'Choose a city', onPress: () => router.push('/city-search') };
 
   if (isLoading) {
@@ -30,7 +30,7 @@ export function PlacePrompt({ placeState }: { placeState: SessionPlaceState }) {
       </FlexColumn>
     );
   }
-  if (place.status === 'ambiguous') {
+  if (location.status === 'ambiguous') {
     return (
       <>
         <StateMessage
@@ -39,21 +39,22 @@ export function PlacePrompt({ placeState }: { placeState: SessionPlaceState }) {
           message="Your phone can’t tell at the moment."
         />
         <ListGroup>
-          {place.options.map(({ source, label }) => (
+          {location.options.map(({ source, label }) => (
             <ListRow
               key={source}
               icon="location-outline"
-              title={label}
+              title={label ?? 'Last known position'}
               subtitle={SOURCE_NAMES[source]}
               onPress={() => selectSource(source)}
             />
           ))}
+          <ListRow icon="search-outline" title="Somewhere else" onPress={cityAction.onPress} />
         </ListGroup>
       </>
     );
   }
-  if (place.status === 'noUvData' && place.place) {
-    const { label, source } = place.place;
+  if (location.status === 'noUvData' && location.location) {
+    const { label, source } = location.location;
     return (
       <StateMessage
         icon="cloud-offline-outline"

@@ -1,15 +1,17 @@
 import { toInstant } from '../../engine/time';
 import type { AppState } from '../createAppState';
+import { ignoreError } from '../createTaskQueue';
 import { getActivePlan } from '../plan/getActivePlan';
 
-export const BURN_REDNESS = 2;
-
-/** Stores redness that the user reports without a photo. It needs no connection or subscription. */
-export function reportBurn(
+/**
+ * Stores redness that the user reports without a photo, a connection or a subscription. It applies
+ * at once, even if its write fails: the write queue shows the failure and retries.
+ */
+export function reportRedness(
   { services, records }: AppState,
   date: string,
-  redness = BURN_REDNESS,
-): Promise<void> {
+  redness: number,
+): void {
   const nowMs = services.clock.getTime();
   const report = {
     id: services.createId(),
@@ -20,5 +22,5 @@ export function reportBurn(
     tanLevel: null,
     createdAt: toInstant(nowMs),
   };
-  return records.saveRecords({ skinReport: [report] });
+  records.saveRecords({ skinReport: [report] }).catch(ignoreError);
 }

@@ -1,24 +1,22 @@
+import type { Coordinates } from '../../schemas/common';
 import type { Forecast, ForecastHour, SunTimes } from '../../schemas/forecast';
 import type { DayForecast, PlanForecast } from '../../schemas/plan';
 import { isNearby } from '../isNearby';
-import { HOUR_MS, MINUTE_MS, toInstant } from '../time';
+import { getPlanDayCurve } from '../plan/planDayCurve';
+import { toInstant } from '../time';
 import { coversTime, createUvCurve, getPointAt, interpolateValue } from '../uvCurve';
-import { isSameRegion, type Place } from './plausiblePlaces';
+import { isSameRegion } from './candidateLocations';
 
-export type PlaceForecast = Pick<Forecast, 'lat' | 'lon' | 'label' | 'hours' | 'sunTimes'>;
+export type LocationForecast = Pick<Forecast, 'lat' | 'lon' | 'label' | 'hours' | 'sunTimes'>;
 
 /** A plan forecast stores no temperature, and no session rule reads one. */
 const UNKNOWN_TEMP_C = 0;
 
 function listDayHours(day: DayForecast): ForecastHour[] {
-  const startMs = Date.parse(day.startsAt);
-  return day.uv.map((uv, hourIndex) => ({
-    time: toInstant(startMs + hourIndex * HOUR_MS),
-    utcOffsetMinutes: (Date.parse(day.date) - startMs) / MINUTE_MS,
-    uv,
-    clearSkyUv: day.clearSkyUv[hourIndex] ?? uv,
+  return getPlanDayCurve(day).map(({ timeMs, ...values }) => ({
+    ...values,
+    time: toInstant(timeMs),
     tempC: UNKNOWN_TEMP_C,
-    dataSource: day.dataSource,
   }));
 }
 
@@ -38,23 +36,24 @@ export function convertPlanForecast({ days }: PlanForecast) {
   return { hours: days.flatMap(listDayHours), sunTimes: days.map(estimateSunTimes) };
 }
 
-/** The first forecast near `place` that covers `nowMs`, else the first in its region. */
-export function findPlaceForecast(
-  place: Place,
-  forecasts: readonly PlaceForecast[],
+/** The first forecast near `location` that covers `nowMs`, else the first in its region. */
+export function findLocationForecast(
+  location: Coordinates,
+  forecasts: readonly LocationForecast[],
   nowMs: number,
-): PlaceForecast | null {
+): LocationForecast | null {
   const candidates = forecasts.filter(
-    (forecast) => isSameRegion(forecast, place) && coversTime(createUvCurve(forecast.hours), nowMs),
+    (forecast) =>
+      isSameRegion(forecast, location) && coversTime(createUvCurve(forecast.hours), nowMs),
   );
-  return candidates.find((forecast) => isNearby(forecast, place)) ?? candidates[0] ?? null;
+  return candidates.find((forecast) => isNearby(forecast, location)) ?? candidates[0] ?? null;
 }
 
 /** `forecast` with its own dates and sun times, and at every instant the highest UV of any. */
 export function mergeStrongestUv(
-  forecast: PlaceForecast,
-  otherForecasts: readonly PlaceForecast[],
-): PlaceForecast {
+  forecast: LocationForecast,
+  otherForecasts: readonly LocationForecast[],
+): LocationForecast {
   if (otherForecasts.length === 0) return forecast;
   const ownCurve = createUvCurve(forecast.hours);
   const curves = [ownCurve, ...otherForecasts.map(({ hours }) => createUvCurve(hours))];

@@ -1,0 +1,28 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildExposureLog, buildRednessReport } from '../../../test/helpers/buildHistoryRecords';
+import { renderApp, type RenderAppOptions } from '../../../test/helpers/renderApp';
+
+/** Type III in London, where it is 13:00. */
+const OPTIONS: RenderAppOptions = { now: '2027-06-15T12:00:00Z', entitlement: 'none', history: {} };
+
+test('has a time to burn before sunrise', async () => {
+  await renderApp({ ...OPTIONS, now: '2027-06-15T03:00:00Z' });
+  expect(await screen.findByLabelText(/^Time to burn: \d/)).toBeOnTheScreen();
+});
+
+test('has no time to burn after sunset', async () => {
+  await renderApp({ ...OPTIONS, now: '2027-06-15T21:30:00Z' });
+  expect(await screen.findByLabelText('Time to burn: Not today')).toBeOnTheScreen();
+});
+
+test('warns beside the verdict once the daily limit is reached', async () => {
+  await renderApp({ ...OPTIONS, records: { exposureLog: [buildExposureLog('2027-06-15', 240)] } });
+  expect(await screen.findByText('You’ve had today’s sun')).toBeOnTheScreen();
+});
+
+test('warns of a burn that is dated tomorrow at a plan’s destination', async () => {
+  const report = { ...buildRednessReport('2027-06-15', 2, '11:00'), date: '2027-06-16' };
+  await renderApp({ ...OPTIONS, records: { skinReport: [report] } });
+  expect(await screen.findByText('Your skin needs rest')).toBeOnTheScreen();
+});
