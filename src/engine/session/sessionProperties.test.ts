@@ -119,7 +119,9 @@ describe('any sequence of actions on any UV curve', () => {
       const remainingTimes = snapshots
         .map(({ session, timeMs }) => getSessionState(session, timeMs))
         .filter(({ stage }) => stage !== 'spf')
-        .map(({ totalRemainingMs }) => totalRemainingMs);
+        .map(({ segments }) =>
+          segments.reduce((total, { durationMs, elapsedMs }) => total + durationMs - elapsedMs, 0),
+        );
       expect(remainingTimes).toEqual(remainingTimes.toSorted((left, right) => right - left));
     });
   });

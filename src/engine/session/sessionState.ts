@@ -26,7 +26,6 @@ export interface SessionState {
   nextStage: SessionStage | null;
   mode: SessionMode;
   stageRemainingMs: number;
-  totalRemainingMs: number;
   /** All four stages in order. A side that was cut entirely has duration 0. */
   segments: SessionSegment[];
   /** Oldest first. During the SPF stage, the cuts that front would start with. */
@@ -51,10 +50,6 @@ export function getSessionState(session: ActiveSession, nowMs: number): SessionS
     nextStage: findNextStage(progress),
     mode: progress.mode,
     stageRemainingMs: getRemainingMs(progress),
-    totalRemainingMs: SESSION_STAGES.reduce(
-      (total, stage) => total + getRemainingMs(progress, stage),
-      0,
-    ),
     segments: SESSION_STAGES.map((stage) => ({
       stage,
       durationMs: progress.durationMs[stage],
