@@ -10,7 +10,7 @@ import { subtractTolerance } from '../statistics';
 import type { SkinMeasurement } from './SkinMeasurement';
 
 /** The sclera in a well-exposed daylight photo. */
-const REFERENCE_SCLERA = { luminance: 0.4, warmth: 0.15, magenta: 0.07 };
+const REFERENCE_SCLERA = { luminance: 0.43, warmth: 0.15, magenta: 0.07 };
 /** A cast within the variation between people's eyes is not attributed to the light. */
 const WARMTH_TOLERANCE = 0.12;
 const MAGENTA_TOLERANCE = 0.08;

@@ -14,7 +14,7 @@ const MIN_SCLERA_AREA = 0.0005;
 /** In iris radii. */
 const IRIS_MARGIN = 1.1;
 /** By luminance: the brightest part is least shaded by the lids and has the fewest vessels. */
-const PIXEL_RANKS = [0.75, 1] as const;
+const PIXEL_RANKS = [0.85, 1] as const;
 
 function readScleraPixels(image: RgbImage, eye: Eye, eyeSpan: number): Rgb[] {
   const margin = LID_MARGIN * eyeSpan;
