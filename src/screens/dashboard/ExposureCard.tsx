@@ -47,6 +47,7 @@ export function ExposureCard({ fitzpatrick, curve, conditions, nowMs }: Exposure
         vary widely.
         {isBeforeSunrise &&
           ' Both times count from now, before sunrise, and are far shorter later.'}
+        {dose.countedDose > 0 && ' You’ve had sun today, so you can burn sooner.'}
       </AppText>
       <DailyLimitMeter title="Today’s dose" dose={dose} />
       <FlexRow wrap gap="small">

@@ -21,6 +21,11 @@ test('warns beside the verdict once the daily limit is reached', async () => {
   expect(await screen.findByText('You’ve had today’s sun')).toBeOnTheScreen();
 });
 
+test('says that earlier sun shortens the time to burn', async () => {
+  await renderApp({ ...OPTIONS, records: { exposureLog: [buildExposureLog('2027-06-15', 90)] } });
+  expect(await screen.findByText(/so you can burn sooner\.$/)).toBeOnTheScreen();
+});
+
 test('warns of a burn that is dated tomorrow at a plan’s destination', async () => {
   const report = { ...buildRednessReport('2027-06-15', 2, '11:00'), date: '2027-06-16' };
   await renderApp({ ...OPTIONS, records: { skinReport: [report] } });
