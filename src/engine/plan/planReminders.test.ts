@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { EMPTY_DOSE_RECORDS } from '../../../test/helpers/buildActiveSession';
 import {
   buildForecast,
   createConstantUv,
@@ -21,6 +22,7 @@ function getTimes(
     ...scenario.records,
     planDays: scenario.deriveDays(),
     checkIns: [],
+    doseRecords: EMPTY_DOSE_RECORDS,
     settings: { notifyMorning: true, notifySession: true },
     runningPlanDayId: null,
     ...overrides,
@@ -77,7 +79,7 @@ describe('listPlanReminders', () => {
   it('drops the session reminders once the day’s limit is reached', () => {
     const scenario = createPlanScenario();
     const exposureLogs = [buildExposureLog(scenario.getDate(2), 240)];
-    const doseRecords = { sessionLogs: [], skinReports: [], exposureLogs };
+    const doseRecords = { ...EMPTY_DOSE_RECORDS, exposureLogs };
     expect(Object.keys(getTimes(scenario, { doseRecords }))).toEqual(['checkIn']);
   });
 

@@ -25,7 +25,7 @@ export interface PlanReminderInput {
   /** The plan day whose session is running, if any. */
   runningPlanDayId: string | null;
   /** Read to drop the session reminders of a date whose daily limit is reached. */
-  doseRecords?: DoseRecords;
+  doseRecords: DoseRecords;
 }
 
 /** 07:30 at the destination, or earlier so that the result can still change the day's session. */
@@ -45,7 +45,6 @@ function listSessionReminders(planDay: PlanDay): PlanReminder[] {
 }
 
 function hasReachedLimit({ plan, doseRecords }: PlanReminderInput, date: string): boolean {
-  if (!doseRecords) return false;
   const { fitzpatrick } = plan.profile;
   const { countedDose, limit } = calculateDailyDose({ ...doseRecords, date, fitzpatrick });
   return countedDose >= limit;

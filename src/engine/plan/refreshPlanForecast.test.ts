@@ -109,3 +109,11 @@ it('stores a new data source without marking the day as adjusted', () => {
   scenario.applyForecast(buildNewerForecast(6, { dataSource: 'estimate' }), 1, '06:00');
   expect(scenario.deriveDays()[1]).toMatchObject({ dataSource: 'estimate', adjustedAt: null });
 });
+
+it('moves a long window by a few minutes without marking the day as adjusted', () => {
+  const scenario = createPlanScenario();
+  const { windowEnd } = scenario.deriveDays()[1];
+  scenario.applyForecast(buildNewerForecast(5.7), 1, '06:00');
+  expect(scenario.deriveDays()[1].windowEnd).not.toBe(windowEnd);
+  expect(scenario.deriveDays()[1].adjustedAt).toBeNull();
+});

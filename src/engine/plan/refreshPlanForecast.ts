@@ -1,7 +1,7 @@
-import type { DayForecast, Plan, PlanForecast } from '../../schemas/plan';
+import type { DayForecast, Plan, PlanForecast, PlanWindow } from '../../schemas/plan';
 import type { SessionLog } from '../../schemas/session';
-import { getRecommendedSpf } from '../baseMinutes';
-import { toInstant } from '../time';
+import { getRecommendedSpf, MAX_SIDE_MINUTES } from '../baseMinutes';
+import { MINUTE_MS, toInstant } from '../time';
 import { createUvCurve } from '../uvCurve';
 import {
   calculateDayForecast,
@@ -16,6 +16,9 @@ import { getUnadjustedPercent, type CreatePlanForecastInput } from './planForeca
 
 /** A smaller change of an hourly value is not worth storing and syncing. */
 const MIN_MATERIAL_UV_CHANGE = 1;
+
+/** A window whose ends move by no more than this is stored, but not reported as a change. */
+const MAX_UNREPORTED_SHIFT_MS = 10 * MINUTE_MS;
 
 export interface RefreshPlanForecastInput extends CreatePlanForecastInput {
   plan: Plan;
@@ -45,13 +48,21 @@ function recalculateDay(
   return hasClosedEarly && dayFromNow.window ? dayFromNow : day;
 }
 
-/** True if the window, the base minutes or the SPF can differ between the two. */
+function hasWindowMoved(before: PlanWindow, after: PlanWindow): boolean {
+  const shiftMs = Math.max(
+    Math.abs(Date.parse(after.startsAt) - Date.parse(before.startsAt)),
+    Math.abs(getWindowEndTime(after) - getWindowEndTime(before)),
+  );
+  const canLimitMinutes = Math.min(before.minutes, after.minutes) < 2 * MAX_SIDE_MINUTES;
+  return shiftMs > (canLimitMinutes ? 0 : MAX_UNREPORTED_SHIFT_MS);
+}
+
+/** True if the window has moved, or the minutes or the SPF can differ between the two. */
 function hasSessionChanged(plan: Plan, before: DayForecast, after: DayForecast): boolean {
   if (!before.window || !after.window) return before.window !== after.window;
   const { fitzpatrick } = plan.profile;
   return (
-    before.window.startsAt !== after.window.startsAt ||
-    before.window.minutes !== after.window.minutes ||
+    hasWindowMoved(before.window, after.window) ||
     before.window.uv !== after.window.uv ||
     getRecommendedSpf(fitzpatrick, before.peakUv) !== getRecommendedSpf(fitzpatrick, after.peakUv)
   );
@@ -63,6 +74,8 @@ function hasDisplayChanged(before: DayForecast, after: DayForecast): boolean {
       (value, index) => Math.abs(value - (before[field][index] ?? 0)) >= MIN_MATERIAL_UV_CHANGE,
     );
   return (
+    before.window?.startsAt !== after.window?.startsAt ||
+    before.window?.minutes !== after.window?.minutes ||
     before.peakUv !== after.peakUv ||
     before.dataSource !== after.dataSource ||
     before.restReason !== after.restReason ||

@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { createDevApi } from '../../../dev/client/devApi';
+import { DEFAULT_EMAIL } from '../../../dev/client/launchOptions';
 import { LOCATION_PRESETS } from '../../../dev/client/locationPresets';
 import { buildRednessReport } from '../../../test/helpers/buildHistoryRecords';
+import { switchToNewPhone } from '../../../test/helpers/historySteps';
 import { renderApp } from '../../../test/helpers/renderApp';
 import {
   pressButton,
@@ -102,4 +105,17 @@ test('lets a traveller with only an old position name another city', async () =>
   await app.restartApp('/session');
   await pressButton(app, 'Somewhere else');
   expect(app.getPathname()).toBe('/city-search');
+});
+
+test('offers no session while the first sync is bringing the history', async () => {
+  const app = await renderApp(SESSION_OPTIONS);
+  await switchToNewPhone(app, '/');
+  app.setApiFault('/sync', 'noResponse');
+  const response = await createDevApi(app.services).signIn(DEFAULT_EMAIL, 'active');
+  await app.getAppState().account.completeSignIn(response);
+  await app.waitForIdle();
+
+  await app.openRoute('/session');
+
+  expect(await screen.findByLabelText('Loading your history')).toBeOnTheScreen();
 });

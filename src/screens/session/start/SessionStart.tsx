@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
+import { HistoryNotice, HistorySkeleton } from '../../../components/history/HistoryStatus';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { StateMessage } from '../../../components/ui/StateMessage';
 import { useGoBack } from '../../../components/ui/useGoBack';
@@ -12,6 +13,7 @@ import { useActivePlan } from '../../../state/plan/useActivePlan';
 import { useDoseRecords } from '../../../state/session/useDoseRecords';
 import { useSessionLocation } from '../../../state/session/useSessionLocation';
 import { useSkinProfile } from '../../../state/skinProfile/useSkinProfile';
+import { useIsRestoringHistory } from '../../../state/sync/useIsRestoringHistory';
 import { useCurrentTime } from '../../../state/useCurrentTime';
 import { AlertAccessNotice } from '../AlertAccessNotice';
 import { CutNotices } from '../CutNotices';
@@ -52,8 +54,17 @@ export function SessionStart() {
   const locationState = useSessionLocation(nowMs);
   const alertAccess = useAlertAccess();
   const [isHealed, setIsHealed] = useState(false);
+  const isRestoringHistory = useIsRestoringHistory();
   const { location } = locationState;
 
+  // Today's dose or a burn can still be on its way from the account.
+  if (isRestoringHistory) {
+    return (
+      <StartFrame>
+        <HistorySkeleton />
+      </StartFrame>
+    );
+  }
   if (!profile || locationState.isLoading || location.status !== 'resolved') {
     return (
       <StartFrame>
@@ -95,6 +106,7 @@ export function SessionStart() {
         />
       }
     >
+      <HistoryNotice />
       <AlertAccessNotice problem={alertAccess.problem} />
       <SessionPreview check={check} overline={overline} locationLabel={location.label} />
       <CutNotices cuts={check.withSunscreen.cuts} />
