@@ -61,15 +61,20 @@ describe('calculateDailyDose', () => {
     },
   );
 
+  it('still limits the first session day months after redness', () => {
+    const skinReports = [buildRednessReport(getTestDate(1), 1)];
+    expect(calculateForDay(90, { sessionLogs: buildLogs(0), skinReports }).limit).toBe(100);
+  });
+
   it.each([
-    [15, 100],
-    [16, 240],
+    [15, 5],
+    [16, 60],
   ])(
-    'ends 14 days after redness without a session: day %i has the limit %i',
+    'raises a very low limit to 0.2 MED after 14 days: day %i has the limit %i',
     (dayIndex, expectedLimit) => {
+      const sessionLogs = buildLogs(0).map((log) => ({ ...log, countedDose: 5 }));
       const skinReports = [buildRednessReport(getTestDate(1), 1)];
-      const { limit } = calculateForDay(dayIndex, { sessionLogs: buildLogs(0), skinReports });
-      expect(limit).toBe(expectedLimit);
+      expect(calculateForDay(dayIndex, { sessionLogs, skinReports }).limit).toBe(expectedLimit);
     },
   );
 

@@ -2,7 +2,7 @@ import type { SkinReport } from '../../schemas/checkIn';
 import type { ExposureLog, SessionLog } from '../../schemas/session';
 import type { Fitzpatrick } from '../../schemas/skin';
 import { BURN_REDNESS } from '../checkIn/skinReports';
-import { addDaysToDate } from '../time';
+import { countDaysBetween } from '../time';
 import { MINIMAL_ERYTHEMAL_DOSES } from './exposureTimes';
 
 const DAILY_LIMIT_MED_FRACTION = 0.8;
@@ -10,10 +10,11 @@ const LIMITED_SESSION_DAY_COUNT = 2;
 const LIMIT_FACTOR_AFTER_BURN = 0.8;
 
 /**
- * The limit after redness also ends after this many days. A very low limit allows no session, so
- * session days alone would never end it.
+ * A very low limit allows no session, so session days alone would never end it. This long after the
+ * redness, the limit therefore rises to a dose that allows the shortest session.
  */
-export const MAX_REDNESS_LIMIT_DAYS = 14;
+export const REDNESS_RECOVERY_DAYS = 14;
+const RECOVERED_MIN_MED_FRACTION = 0.2;
 
 /** A date with less guided time than the shortest session, 2 + 2 minutes, is not a session day. */
 const MIN_SESSION_DAY_SECONDS = 4 * 60;
@@ -65,12 +66,11 @@ function listSessionDays(sessionLogs: readonly SessionLog[], lastDate: string): 
     .sort((left, right) => (left.date < right.date ? 1 : -1));
 }
 
-/** For each recent date with redness up to `lastDate`, the first report of its highest redness. */
+/** For each date with redness up to `lastDate`, the first report of its highest redness. */
 function listRednessReports(skinReports: readonly SkinReport[], lastDate: string): SkinReport[] {
-  const firstDate = addDaysToDate(lastDate, -MAX_REDNESS_LIMIT_DAYS);
   const reportsByDate = new Map<string, SkinReport>();
   for (const report of skinReports) {
-    if (report.redness === 0 || report.date < firstDate || report.date > lastDate) continue;
+    if (report.redness === 0 || report.date > lastDate) continue;
     const other = reportsByDate.get(report.date);
     const replacesOther =
       !other ||
@@ -99,7 +99,11 @@ function calculateRednessLimit(input: DailyDoseInput): number {
     const referenceDay = recentDays.find((day) => precedesReport(day, report));
     if (!referenceDay) return limit;
     const factor = report.redness >= BURN_REDNESS ? LIMIT_FACTOR_AFTER_BURN : 1;
-    return Math.min(limit, sumCountedDose(input, referenceDay.date) * factor);
+    const hasRecovered = countDaysBetween(report.date, input.date) > REDNESS_RECOVERY_DAYS;
+    const minLimit = hasRecovered
+      ? MINIMAL_ERYTHEMAL_DOSES[input.fitzpatrick] * RECOVERED_MIN_MED_FRACTION
+      : 0;
+    return Math.min(limit, Math.max(minLimit, sumCountedDose(input, referenceDay.date) * factor));
   }, Infinity);
 }
 

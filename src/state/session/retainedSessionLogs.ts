@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MAX_REDNESS_LIMIT_DAYS } from '../../engine/dose/dailyDose';
+import { REDNESS_RECOVERY_DAYS } from '../../engine/dose/dailyDose';
 import { DAY_MS } from '../../engine/time';
 import { type SessionLog, sessionLogSchema } from '../../schemas/session';
 import type { AppState } from '../createAppState';
@@ -8,7 +8,7 @@ import { ignoreError } from '../createTaskQueue';
 import type { LocalValue } from '../records/createLocalValue';
 import type { RecordStore } from '../records/createRecordStore';
 
-const RETENTION_MS = MAX_REDNESS_LIMIT_DAYS * DAY_MS;
+const RETENTION_MS = REDNESS_RECOVERY_DAYS * DAY_MS;
 const NO_LOGS: SessionLog[] = [];
 const localValues = new WeakMap<RecordStore, LocalValue<SessionLog[]>>();
 
