@@ -21,17 +21,24 @@ const MAX_DESTINATION_DISTANCE_KM = 80;
 
 function toDestinationPlace(destination: Destination, places: SourcePlace[]): SourcePlace {
   const { countryCode, names, lat, lon } = destination;
-  const [name = '', ...aliases] = names;
+  const [name = '', ...otherNames] = names;
   const getDistanceKm = (place: SourcePlace) => distance(lon, lat, place.lon, place.lat);
-  const [nearestTown] = places
+  const nearbyTowns = places
     .filter((place) => place.countryCode === countryCode)
     .filter((place) => getDistanceKm(place) <= MAX_DESTINATION_DISTANCE_KM)
     .sort((left, right) => getDistanceKm(left) - getDistanceKm(right));
+  const [nearestTown] = nearbyTowns;
   if (!nearestTown) {
     throw new Error(
       `${name} has no town of ${countryCode} within ${MAX_DESTINATION_DISTANCE_KM} km`,
     );
   }
+  // A town of the same name has the name in other scripts.
+  const namesake = nearbyTowns.find((town) =>
+    names.map(toSearchKey).includes(toSearchKey(town.name)),
+  );
+  const nonLatinNames = namesake?.aliases.filter((alias) => !/\p{Script=Latin}/u.test(alias)) ?? [];
+  const aliases = [...otherNames, ...nonLatinNames];
   const population = DESTINATION_POPULATION;
   return { ...nearestTown, name, aliases, lat, lon, population, kind: 'destination' };
 }

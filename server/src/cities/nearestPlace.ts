@@ -20,7 +20,7 @@ let spatialIndex: KDBush | undefined;
 export function getSpatialIndex(): KDBush {
   if (spatialIndex) return spatialIndex;
   const places = getPlaces();
-  spatialIndex = new KDBush(places.length, 64, Float32Array);
+  spatialIndex = new KDBush(places.length, 16, Float32Array);
   for (const { lon, lat } of places) spatialIndex.add(lon, lat);
   return spatialIndex.finish();
 }
@@ -31,19 +31,23 @@ function calculateLabelCost({ place, distanceKm }: NearbyPlace): number {
   return (distanceKm + 1) / Math.max(population, VILLAGE_POPULATION) ** 0.25;
 }
 
-/** The nearest place, and the nearby one that best names the point. Null if none is in range. */
-export function findNearbyPlaces(
-  { lat, lon }: Coordinates,
-  maxDistanceKm: number,
-): { nearest: NearbyPlace; bestKnown: NearbyPlace } | null {
+function listNearestPlaces({ lat, lon }: Coordinates, maxCount: number, maxDistanceKm: number) {
   const places = getPlaces();
-  const candidates = around(getSpatialIndex(), lon, lat, MAX_CANDIDATE_COUNT, maxDistanceKm)
+  return around(getSpatialIndex(), lon, lat, maxCount, maxDistanceKm)
     .flatMap((index) => places[index] ?? [])
     .map((place) => ({ place, distanceKm: distance(lon, lat, place.lon, place.lat) }));
-  const [nearest] = candidates;
+}
+
+/** The nearest place, and the nearby one that best names the point. Null if none is in range. */
+export function findNearbyPlaces(
+  point: Coordinates,
+  maxDistanceKm: number,
+): { nearest: NearbyPlace; bestKnown: NearbyPlace } | null {
+  const [nearest] = listNearestPlaces(point, 1, maxDistanceKm);
   if (!nearest) return null;
-  const [bestKnown = nearest] = candidates
-    .filter(({ distanceKm }) => distanceKm <= nearest.distanceKm + LABEL_MARGIN_KM)
-    .sort((left, right) => calculateLabelCost(left) - calculateLabelCost(right));
+  const labelDistanceKm = nearest.distanceKm + LABEL_MARGIN_KM;
+  const [bestKnown = nearest] = listNearestPlaces(point, MAX_CANDIDATE_COUNT, labelDistanceKm).sort(
+    (left, right) => calculateLabelCost(left) - calculateLabelCost(right),
+  );
   return { nearest, bestKnown };
 }

@@ -23,6 +23,7 @@ export interface Place {
 
 /** Countries whose towns are customarily named with their state or province. */
 const COUNTRIES_WITH_STATES = ['US', 'CA', 'AU'];
+const MIN_MAJOR_POPULATION = 100_000;
 
 let places: Place[] | undefined;
 
@@ -45,6 +46,11 @@ function readPlaces(): Place[] {
 /** Every place, most populous first within each region. Read once per process, on first use. */
 export function getPlaces(): Place[] {
   return (places ??= readPlaces());
+}
+
+/** A large city, or a destination, which the list ranks as one. */
+export function isMajorPlace({ population }: Place): boolean {
+  return population >= MIN_MAJOR_POPULATION;
 }
 
 /** The label names the region where that is customary or needed to tell namesakes apart. */

@@ -1,8 +1,8 @@
 import { getSpatialIndex } from './nearestPlace';
-import { getIndexBucket } from './searchIndex';
+import { getSearchIndex } from './searchIndex';
 
 /** Builds now what the first `/forecast` and `/cities` requests would otherwise wait for. */
 export function preloadCityIndexes(): void {
   getSpatialIndex();
-  getIndexBucket('');
+  getSearchIndex();
 }

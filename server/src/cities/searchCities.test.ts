@@ -12,6 +12,7 @@ describe.each([
       ['cancun', 'Cancún, Mexico'],
       ['CANCÚN ', 'Cancún, Mexico'],
       ['Cancu\u0301n', 'Cancún, Mexico'],
+      ['Cancu\u200bn 🌴\0', 'Cancún, Mexico'],
       ['tromso', 'Tromsø, Norway'],
       ['st. tropez', 'Saint-Tropez, France'],
     ],
@@ -37,6 +38,7 @@ describe.each([
       ['NYC', 'New York City, New York, United States'],
       ['vegas', 'Las Vegas, Nevada, United States'],
       ['東京', 'Tokyo, Japan'],
+      ['Пхукет', 'Phuket, Thailand'],
     ],
   ],
   [
@@ -44,6 +46,10 @@ describe.each([
     [
       ['Tuscany', 'Florence, Tuscany, Italy'],
       ['Barbados', 'Bridgetown, Barbados'],
+      ['The Bahamas', 'Nassau, Bahamas'],
+      ['Korea', 'Seoul, South Korea'],
+      ['Griechenland', 'Athens, Greece'],
+      ['Испания', 'Madrid, Spain'],
     ],
   ],
   [
@@ -55,6 +61,17 @@ describe.each([
       ['cartagena spain', 'Cartagena, Spain'],
       ['london uk', 'London, United Kingdom'],
       ['Oia, Santorini', 'Oía, Greece'],
+      ['Valencia, Spanien', 'Valencia, Spain'],
+      ['Spain, Malaga', 'Málaga, Spain'],
+    ],
+  ],
+  [
+    'extra words',
+    [
+      ['Miami, FL 33139', 'Miami, Florida, United States'],
+      ['Cancun hotel zone', 'Cancún, Mexico'],
+      ['island of Crete', 'Crete, Greece'],
+      ['Gold Coast QLD', 'Gold Coast, Queensland, Australia'],
     ],
   ],
   [
@@ -64,12 +81,20 @@ describe.each([
       ['santori', 'Santorini, Greece'],
       ['barcalona', 'Barcelona, Spain'],
       ['lisbno', 'Lisbon, Portugal'],
+      ['Maimi', 'Miami, Florida, United States'],
+      ['Kancun', 'Cancún, Mexico'],
+      ['Barcalona, Spain', 'Barcelona, Spain'],
+      ['Barcelona, Spian', 'Barcelona, Spain'],
     ],
   ],
 ])('%s', (_kind, cases) => {
   test.each(cases)('"%s" finds %s first', (query, expectedLabel) => {
     expect(searchLabels(query)[0]).toBe(expectedLabel);
   });
+});
+
+test('a misspelling that names a suburb also finds the destination', () => {
+  expect(searchLabels('Teneriffe')).toContain('Tenerife, Spain');
 });
 
 test('a result has the coordinates of its place', () => {

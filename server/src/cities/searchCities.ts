@@ -1,109 +1,101 @@
 import { distance } from 'geokdbush';
 
 import type { City } from '../../../src/schemas/common';
-import { type Place, type Region, toCity } from './places';
-import { getQualifierKeys } from './regionKeys';
-import { getIndexBucket, type IndexEntry, type KeyKind } from './searchIndex';
+import {
+  type Match,
+  matchExactName,
+  matchMajorNameWithTypo,
+  matchPrefix,
+  matchPrefixWithTypo,
+  sortByScore,
+} from './matchName';
+import { isMajorPlace, type Place, toCity } from './places';
+import { isRegionQualifier } from './regionKeys';
 import { toSearchKey } from './searchKey';
 
-interface Match {
-  entry: IndexEntry;
-  score: number;
-}
-
 const MAX_RESULT_COUNT = 8;
-const MIN_LENGTH_FOR_TYPO_MATCH = 5;
+/** Each word adds index scans: one to the strict reading of a query and several to the others. */
+const MAX_WORD_COUNT = 14;
+const MAX_LOOSE_WORD_COUNT = 5;
 const NEARBY_DISTANCE_KM = 150;
 
-/** Added to log10(population), so a bonus of 1 outweighs a tenfold population. */
-const SCORE_BONUSES: Record<KeyKind, { exact: number; prefix: number }> = {
-  name: { exact: 1.8, prefix: 0 },
-  country: { exact: 2, prefix: -1 },
-  region: { exact: 1, prefix: -1.5 },
-  alias: { exact: 0.6, prefix: -2 },
-  word: { exact: 0, prefix: -1.5 },
-};
-
-const qualifierKeysByRegion = new Map<Region, string[]>();
-
-function toMatch(entry: IndexEntry, nameKey: string): Match {
-  const bonus = SCORE_BONUSES[entry.kind][entry.key === nameKey ? 'exact' : 'prefix'];
-  return { entry, score: Math.log10(entry.place.population + 100) + bonus };
+function truncateWords(key: string, maxWordCount: number): string {
+  return key.split(' ', maxWordCount).join(' ');
 }
 
-function matchPrefix(nameKey: string): Match[] {
-  const entries = getIndexBucket(nameKey).filter(({ key }) => key.startsWith(nameKey));
-  // Beside a place of exactly this name, the start of some foreign alias is only noise.
-  const hasExactName = entries.some(({ key, kind }) => kind === 'name' && key === nameKey);
-  return entries
-    .filter(({ key, kind }) => !hasExactName || kind !== 'alias' || key === nameKey)
-    .map((entry) => toMatch(entry, nameKey));
+/** Each way to cut a query in two between words, shortest head first. */
+function listSplits(queryKey: string): { head: string; tail: string }[] {
+  return [...queryKey.matchAll(/ /g)].map(({ index }) => ({
+    head: queryKey.slice(0, index),
+    tail: queryKey.slice(index + 1),
+  }));
 }
 
-function isInRegion({ region }: Place, qualifier: string): boolean {
-  const keys = qualifierKeysByRegion.get(region) ?? getQualifierKeys(region);
-  qualifierKeysByRegion.set(region, keys);
-  return keys.some((key) => key.startsWith(qualifier));
+function filterByRegion(matches: Match[], qualifier: string): Match[] {
+  return matches.filter(({ entry }) => isRegionQualifier(entry.place.region, qualifier));
 }
 
-/** Tries each split of the query into a complete name and a qualifier: "paris" + "tx". */
-function matchQualified(
-  queryKey: string,
-  createFilter: (qualifier: string) => (place: Place) => boolean,
-): Match[] {
-  return [...queryKey.matchAll(/ /g)].flatMap(({ index }) => {
-    const nameKey = queryKey.slice(0, index);
-    const entries = getIndexBucket(nameKey).filter(({ key }) => key === nameKey);
-    if (entries.length === 0) return [];
-    const isAccepted = createFilter(queryKey.slice(index + 1));
-    return entries.filter(({ place }) => isAccepted(place)).map((entry) => toMatch(entry, nameKey));
-  });
-}
-
-function createRegionFilter(qualifier: string) {
-  return (place: Place) => isInRegion(place, qualifier);
-}
-
-/** For a qualifier that is itself a place: "Oia, Santorini". */
-function createProximityFilter(qualifier: string) {
-  const center = sortByScore(matchPrefix(qualifier))[0]?.entry.place;
-  return ({ lon, lat }: Place) =>
-    center !== undefined && distance(lon, lat, center.lon, center.lat) <= NEARBY_DISTANCE_KM;
-}
-
-/** Whether one insertion, deletion, substitution or transposition makes `typed` start `key`. */
-function isPrefixWithTypo(typed: string, key: string): boolean {
-  let index = 0;
-  while (index < typed.length && typed[index] === key[index]) index++;
-  const rest = typed.slice(index + 1);
-  return (
-    key.startsWith(rest, index) ||
-    key.startsWith(rest, index + 1) ||
-    key.startsWith(typed.slice(index), index + 1) ||
-    key.startsWith(`${rest.slice(0, 1)}${typed[index]}${rest.slice(1)}`, index)
+function filterByNearbyPlace(matches: Match[], placeKey: string): Match[] {
+  if (matches.length === 0) return [];
+  const center = sortByScore(matchPrefix(placeKey))[0]?.entry.place;
+  if (!center) return [];
+  return matches.filter(
+    ({ entry: { place } }) =>
+      distance(place.lon, place.lat, center.lon, center.lat) <= NEARBY_DISTANCE_KM,
   );
 }
 
-function matchWithTypo(queryKey: string): Match[] {
-  if (queryKey.length < MIN_LENGTH_FOR_TYPO_MATCH) return [];
-  return getIndexBucket(queryKey)
-    .filter(({ key }) => isPrefixWithTypo(queryKey, key))
-    .map((entry) => toMatch(entry, queryKey));
+/** "paris tx" */
+function matchNameInRegion(queryKey: string): Match[] {
+  return listSplits(queryKey).flatMap(({ head, tail }) =>
+    filterByRegion(matchExactName(head), tail),
+  );
 }
 
-function sortByScore(matches: Match[]): Match[] {
-  return matches.sort((left, right) => right.score - left.score);
+/** "oia santorini", "spain malaga", "barcalona spain" */
+function matchLooselyQualified(queryKey: string): Match[] {
+  return listSplits(queryKey).flatMap(({ head, tail }) => [
+    ...filterByNearbyPlace(matchExactName(head), tail),
+    ...filterByRegion(matchExactName(tail), head),
+    ...filterByRegion([...matchPrefixWithTypo(head), ...matchMajorNameWithTypo(head)], tail),
+  ]);
+}
+
+/** Drops as few words as it can from either end: "miami fl 33139", "island of crete". */
+function matchWithoutExtraWords(queryKey: string): Match[] {
+  const words = queryKey.split(' ');
+  for (let wordCount = words.length - 1; wordCount > 0; wordCount--) {
+    const leadingKey = words.slice(0, wordCount).join(' ');
+    const matches = [
+      ...matchExactName(leadingKey),
+      ...matchNameInRegion(leadingKey),
+      ...matchExactName(words.slice(-wordCount).join(' ')),
+    ].filter(({ entry }) => entry.kind !== 'word');
+    if (matches.length > 0) return matches;
+  }
+  return [];
+}
+
+function findLooseMatches(queryKey: string): Match[] {
+  const matches = [
+    ...matchMajorNameWithTypo(queryKey),
+    ...matchPrefixWithTypo(queryKey),
+    ...matchLooselyQualified(queryKey),
+  ];
+  return matches.length > 0 ? matches : matchWithoutExtraWords(queryKey);
 }
 
 function findMatches(queryKey: string): Match[] {
-  const matches = [...matchPrefix(queryKey), ...matchQualified(queryKey, createRegionFilter)];
-  if (matches.length > 0) return matches;
-  return [...matchQualified(queryKey, createProximityFilter), ...matchWithTypo(queryKey)];
+  const matches = [...matchPrefix(queryKey), ...matchNameInRegion(queryKey)];
+  if (matches.length === 0) return findLooseMatches(truncateWords(queryKey, MAX_LOOSE_WORD_COUNT));
+  if (matches.some(({ entry }) => isMajorPlace(entry.place))) return matches;
+  // A misspelling can be the name of a small place: Teneriffe is a suburb of Brisbane.
+  return [...matches, ...matchMajorNameWithTypo(queryKey)];
 }
 
 /** The places that a typed query can mean, best first. Fewer than two characters match nothing. */
 export function searchCities(query: string): City[] {
-  const queryKey = toSearchKey(query);
+  const queryKey = truncateWords(toSearchKey(query), MAX_WORD_COUNT);
   if (queryKey.length < 2) return [];
   const listedPlaces = new Set<Place>();
   const citiesByLabel = new Map<string, City>();

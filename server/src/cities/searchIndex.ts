@@ -1,5 +1,5 @@
-import { getPlaces, type Place } from './places';
-import { getCountryKeys } from './regionKeys';
+import { getPlaces, isMajorPlace, type Place } from './places';
+import { listCountryKeys, listTranslatedCountryKeys } from './regionKeys';
 import { toSearchKey } from './searchKey';
 
 /** How a key relates to its place: its name, another name, a later word, its region or country. */
@@ -16,7 +16,14 @@ const MIN_POPULATION_FOR_WORD_KEYS = 5000;
 /** A region's or country's name finds this many of its largest cities. */
 const CITIES_PER_AREA = 4;
 
-let buckets: Map<string, IndexEntry[]> | undefined;
+interface SearchIndex {
+  /** By the first two characters of the key. */
+  buckets: Map<string, IndexEntry[]>;
+  /** The names of the major places. */
+  majorEntries: IndexEntry[];
+}
+
+let searchIndex: SearchIndex | undefined;
 
 function* listPlaceEntries(place: Place): Generator<IndexEntry> {
   const nameKey = toSearchKey(place.name);
@@ -42,26 +49,33 @@ function* listAreaEntries(places: Place[]): Generator<IndexEntry> {
   for (const place of largestCities) {
     yield { key: toSearchKey(place.region.regionName), kind: 'region', place };
     if (!isAmongLargest(place.region.countryCode)) continue;
-    for (const key of getCountryKeys(place.region)) yield { key, kind: 'country', place };
+    for (const key of listCountryKeys(place.region)) yield { key, kind: 'country', place };
+    for (const key of listTranslatedCountryKeys(place.region)) yield { key, kind: 'alias', place };
   }
 }
 
-function buildBuckets(): Map<string, IndexEntry[]> {
-  const newBuckets = new Map<string, IndexEntry[]>();
+function buildSearchIndex(): SearchIndex {
+  const buckets = new Map<string, IndexEntry[]>();
+  const majorEntries: IndexEntry[] = [];
   const addEntry = (entry: IndexEntry) => {
     const bucketKey = entry.key.slice(0, BUCKET_KEY_LENGTH);
-    const bucket = newBuckets.get(bucketKey);
+    const bucket = buckets.get(bucketKey);
     if (bucket) bucket.push(entry);
-    else newBuckets.set(bucketKey, [entry]);
+    else buckets.set(bucketKey, [entry]);
+    if (entry.kind === 'name' && isMajorPlace(entry.place)) majorEntries.push(entry);
   };
   const places = getPlaces();
   for (const place of places) for (const entry of listPlaceEntries(place)) addEntry(entry);
   for (const entry of listAreaEntries(places)) addEntry(entry);
-  return newBuckets;
+  return { buckets, majorEntries };
 }
 
-/** The entries whose key has the first two characters of `key`. The index is built on first use. */
+/** Built once per process, on first use. */
+export function getSearchIndex(): SearchIndex {
+  return (searchIndex ??= buildSearchIndex());
+}
+
+/** The entries whose key has the first two characters of `key`. */
 export function getIndexBucket(key: string): IndexEntry[] {
-  buckets ??= buildBuckets();
-  return buckets.get(key.slice(0, BUCKET_KEY_LENGTH)) ?? [];
+  return getSearchIndex().buckets.get(key.slice(0, BUCKET_KEY_LENGTH)) ?? [];
 }

@@ -21,17 +21,18 @@ const WORD_REPLACEMENTS: Record<string, string> = {
 };
 
 /**
- * Reduces a name or query to lower-case words without accents or punctuation. The last word is
- * never expanded, because "st" may be the start of "Stockholm".
+ * Reduces a name or query to lower-case words without accents, punctuation or a leading "the". The
+ * last word is never expanded, because "st" may be the start of "Stockholm".
  */
 export function toSearchKey(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\p{M}'‘’ʻʼ`]/gu, '')
+    .replace(/[\p{M}\p{Cf}'‘’ʻʼ`]/gu, '')
     .replace(/[ßæœøłđðþıħ]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
     .replaceAll('&', ' and ')
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim()
+    .replace(/^the /, '')
     .replace(/\b(?:st|ste|ft|mt|koh)(?= )/g, (word) => WORD_REPLACEMENTS[word] ?? word);
 }
