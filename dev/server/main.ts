@@ -1,5 +1,6 @@
 import closeWithGrace from 'close-with-grace';
 
+import { preloadCityIndexes } from '../../server/src/cities/preloadCityIndexes';
 import { createDevClock } from './devClock';
 import { getDevDatabaseUrl } from './devDatabase';
 import { describeStartupError } from './describeStartupError';
@@ -19,6 +20,7 @@ try {
     if (err) console.error(err);
     await devServer.close();
   });
+  preloadCityIndexes();
   console.log(`Sunpace dev API listening on ${devServer.url}`);
 } catch (error) {
   console.error(describeStartupError(error, databaseUrl) ?? error);

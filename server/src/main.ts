@@ -3,6 +3,7 @@ import closeWithGrace from 'close-with-grace';
 import { createAppleAuthenticator } from './auth/apple/createAppleAuthenticator';
 import { createStoreReceiptVerifier } from './billing/createStoreReceiptVerifier';
 import { buildServer } from './buildServer';
+import { preloadCityIndexes } from './cities/preloadCityIndexes';
 import { parseConfig } from './config';
 import { connectDatabase, migrateDatabase } from './database/connectDatabase';
 import { isConnectionError } from './database/errors';
@@ -39,6 +40,7 @@ async function startServer(): Promise<void> {
     await server.close();
     await database.$client.end();
   });
+  preloadCityIndexes();
   await server.listen({ host: config.HOST, port: config.PORT });
 }
 

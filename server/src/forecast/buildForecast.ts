@@ -1,16 +1,18 @@
-import { HOUR_MS, MINUTE_MS, toInstant } from '../../../src/engine/time';
+import { toInstant } from '../../../src/engine/time';
 import type { Forecast, ForecastHour } from '../../../src/schemas/forecast';
 import { createLocalClimate } from './climate/localClimate';
-import { type LocalDay, type LocalHour, listLocalDays } from './localHours';
-import { createModelWeather, type Weather } from './modelWeather';
+import { getLocalCalendar, type LocalHour } from './localCalendar';
+import { createModelWeather, findNearestSnowDepthM, type Weather } from './modelWeather';
 import type { ForecastLocation } from './resolveLocation';
 import { calculateClearSkyUv } from './solarRadiation';
-import type { PointSeries } from './store/readPointSeries';
+import type { PointSeries } from './store/modelRun';
 import { calculateSunDistanceAu, createCosZenithCurve } from './sunPosition';
 import { calculateSunTimes } from './sunTimes';
 
-function getMiddayTime({ date, hours }: LocalDay): number {
-  return Date.parse(date) + 12 * HOUR_MS - (hours[0]?.utcOffsetMinutes ?? 0) * MINUTE_MS;
+/** Away from a town the ground can be far higher than it, and UV rises with elevation. */
+function selectElevationM({ elevationM, isElevationUncertain }: ForecastLocation, terrainM = 0) {
+  // False for a missing terrain value, which is NaN.
+  return isElevationUncertain && terrainM > (elevationM ?? 0) ? terrainM : (elevationM ?? 0);
 }
 
 function buildHours(
@@ -18,15 +20,15 @@ function buildHours(
   series: PointSeries | null,
   localHours: LocalHour[],
 ): ForecastHour[] {
-  // Far from any town the model's terrain is the only elevation; a missing value is NaN.
-  const elevationM = location.elevationM ?? (series?.orographyM || 0);
+  const elevationM = selectElevationM(location, series?.orographyM);
   const climate = createLocalClimate(location, location.elevationM ?? 0);
   const getModelWeather =
-    series && createModelWeather(series, { ...location, elevationM }, climate);
+    series &&
+    createModelWeather(series, { lat: location.lat, lon: location.lon, elevationM }, climate);
   const getCosZenith = createCosZenithCurve(location);
   const estimateWeather = (timeMs: number): Weather => ({
     ozoneDu: climate.getOzoneDu(timeMs),
-    snowDepthM: 0,
+    snowDepthM: series ? findNearestSnowDepthM(series, timeMs) : 0,
     tempC: climate.getTempC(timeMs),
     cloudFactor: 1,
   });
@@ -59,13 +61,9 @@ export function buildForecast(
   nowMs: number,
 ): Forecast {
   const { lat, lon, timeZone, nearestCity } = location;
-  const days = listLocalDays(timeZone, nowMs);
-  const hours = buildHours(
-    location,
-    series,
-    days.flatMap((day) => day.hours),
-  );
-  const sunTimes = days.map((day) => calculateSunTimes(location, day.date, getMiddayTime(day)));
+  const calendar = getLocalCalendar(timeZone, nowMs);
+  const hours = buildHours(location, series, calendar.hours);
+  const sunTimes = calendar.days.map((day) => calculateSunTimes(location, day.date, day.middayMs));
   const modelRun =
     series && hours.some(({ dataSource }) => dataSource === 'forecast')
       ? { runTime: toInstant(series.runTimeMs), isSynthetic: series.isSynthetic }

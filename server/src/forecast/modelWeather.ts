@@ -3,8 +3,7 @@ import type { Coordinates } from '../../../src/schemas/common';
 import { correctForElevation } from './climate/lapseRate';
 import type { LocalClimate } from './climate/localClimate';
 import { calculateCloudFactor, calculateMeanClearSkyShortwave } from './solarRadiation';
-import { getIntervalStartHour, type StepField } from './store/modelRun';
-import type { PointSeries, PointStep } from './store/readPointSeries';
+import { getIntervalStartHour, type PointSeries, type PointStep } from './store/modelRun';
 
 export interface Weather {
   ozoneDu: number;
@@ -45,26 +44,37 @@ function isPlausibleShortwave(shortwave: number, clearSkyShortwave: number): boo
   );
 }
 
-/** The intervals between steps for which every value is present and plausible. */
-function listUsableIntervals(series: PointSeries, { lat, lon }: Coordinates): Interval[] {
+/** The interval that ends at a step, unless one of its values is missing or implausible. */
+function createInterval(
+  runTimeMs: number,
+  modelPoint: Coordinates & { elevationM: number },
+  endStep: PointStep,
+  previousStep: PointStep | undefined,
+): Interval | null {
+  const startHour = getIntervalStartHour(endStep.stepHour, previousStep?.stepHour);
+  if (startHour === endStep.stepHour || !hasInstantValues(endStep)) return null;
+  const startTimeMs = runTimeMs + startHour * HOUR_MS;
+  const endTimeMs = runTimeMs + endStep.stepHour * HOUR_MS;
+  const clearSkyShortwave = calculateMeanClearSkyShortwave(modelPoint, startTimeMs, endTimeMs);
+  if (!isPlausibleShortwave(endStep.shortwave, clearSkyShortwave)) return null;
+  const hasStartStep = previousStep?.stepHour === startHour && hasInstantValues(previousStep);
+  const cloudFactor =
+    clearSkyShortwave < MIN_USABLE_SHORTWAVE
+      ? null
+      : calculateCloudFactor(endStep.shortwave / clearSkyShortwave);
+  return { startHour, startStep: hasStartStep ? previousStep : undefined, endStep, cloudFactor };
+}
+
+/** Element `n` is the interval that covers the hour from `n` to `n + 1` after the run time. */
+function listIntervalsByHour(series: PointSeries, { lat, lon }: Coordinates) {
   const { steps, runTimeMs, orographyM } = series;
-  const point = { lat, lon, elevationM: orographyM };
-  return steps.flatMap((endStep, stepIndex) => {
-    const previousStep = steps[stepIndex - 1];
-    const startHour = getIntervalStartHour(endStep.stepHour, previousStep?.stepHour);
-    if (startHour === endStep.stepHour || !hasInstantValues(endStep)) return [];
-    const startTimeMs = runTimeMs + startHour * HOUR_MS;
-    const endTimeMs = runTimeMs + endStep.stepHour * HOUR_MS;
-    const clearSkyShortwave = calculateMeanClearSkyShortwave(point, startTimeMs, endTimeMs);
-    if (!isPlausibleShortwave(endStep.shortwave, clearSkyShortwave)) return [];
-    const hasStartStep = previousStep?.stepHour === startHour && hasInstantValues(previousStep);
-    const cloudFactor =
-      clearSkyShortwave < MIN_USABLE_SHORTWAVE
-        ? null
-        : calculateCloudFactor(endStep.shortwave / clearSkyShortwave);
-    const startStep = hasStartStep ? previousStep : undefined;
-    return { startHour, startStep, endStep, cloudFactor };
+  const modelPoint = { lat, lon, elevationM: orographyM };
+  const intervals = new Array<Interval | undefined>(steps.at(-1)?.stepHour ?? 0);
+  steps.forEach((step, stepIndex) => {
+    const interval = createInterval(runTimeMs, modelPoint, step, steps[stepIndex - 1]);
+    if (interval) intervals.fill(interval, interval.startHour, step.stepHour);
   });
+  return intervals;
 }
 
 /** An instant on the boundary of two intervals takes their mean. */
@@ -73,10 +83,17 @@ function averageCloudFactors(before: Interval | undefined, after: Interval | und
   return (factorBefore + (after?.cloudFactor ?? factorBefore)) / 2;
 }
 
-function interpolateField(interval: Interval, field: StepField, hour: number): number {
-  const { startHour, endStep, startStep = endStep } = interval;
-  const fraction = (hour - startHour) / (endStep.stepHour - startHour);
-  return startStep[field] + (endStep[field] - startStep[field]) * fraction;
+function interpolateLinearly(start: number, end: number, fraction: number): number {
+  return start + (end - start) * fraction;
+}
+
+/** The snow depth at the step nearest to `timeMs`; snow outlasts the hours that a run covers. */
+export function findNearestSnowDepthM({ runTimeMs, steps }: PointSeries, timeMs: number): number {
+  const hour = (timeMs - runTimeMs) / HOUR_MS;
+  const nearestStep = steps.reduce((nearest, step) =>
+    Math.abs(step.stepHour - hour) < Math.abs(nearest.stepHour - hour) ? step : nearest,
+  );
+  return nearestStep.snowDepthM || 0;
 }
 
 /** Returns the run's weather at a point as a function of time; null where the run has none. */
@@ -85,27 +102,24 @@ export function createModelWeather(
   point: Coordinates & { elevationM: number },
   climate: LocalClimate,
 ): (timeMs: number) => Weather | null {
-  const intervalsByHour = new Map<number, Interval>();
-  for (const interval of listUsableIntervals(series, point)) {
-    for (let hour = interval.startHour; hour < interval.endStep.stepHour; hour++) {
-      intervalsByHour.set(hour, interval);
-    }
-  }
+  const intervalsByHour = listIntervalsByHour(series, point);
   return (timeMs) => {
     const hour = (timeMs - series.runTimeMs) / HOUR_MS;
-    const before = intervalsByHour.get(Math.ceil(hour) - 1);
-    const after = intervalsByHour.get(Math.floor(hour));
+    const before = intervalsByHour[Math.ceil(hour) - 1];
+    const after = intervalsByHour[Math.floor(hour)];
     const interval = before ?? after;
     if (!interval) return null;
-    let tempC = interpolateField(interval, 'tempC', hour);
+    const { startHour, endStep, startStep = endStep } = interval;
+    const fraction = (hour - startHour) / (endStep.stepHour - startHour);
+    let tempC = interpolateLinearly(startStep.tempC, endStep.tempC, fraction);
     if (!interval.startStep) {
       // With only its end known, an interval follows the typical daily course.
-      const endTimeMs = series.runTimeMs + interval.endStep.stepHour * HOUR_MS;
+      const endTimeMs = series.runTimeMs + endStep.stepHour * HOUR_MS;
       tempC += climate.getTempC(timeMs) - climate.getTempC(endTimeMs);
     }
     return {
-      ozoneDu: interpolateField(interval, 'ozoneDu', hour),
-      snowDepthM: interpolateField(interval, 'snowDepthM', hour),
+      ozoneDu: interpolateLinearly(startStep.ozoneDu, endStep.ozoneDu, fraction),
+      snowDepthM: interpolateLinearly(startStep.snowDepthM, endStep.snowDepthM, fraction),
       tempC: correctForElevation(tempC, series.orographyM, point.elevationM),
       cloudFactor: averageCloudFactors(before, after),
     };

@@ -10,15 +10,18 @@ export interface ForecastLocation extends Coordinates {
   nearestCity: City;
   /** Null where no town is near enough to tell. */
   elevationM: number | null;
+  /** True on land that is too far from a town to share its elevation. */
+  isElevationUncertain: boolean;
 }
 
 const MAX_LABEL_DISTANCE_KM = 75;
+const MAX_CERTAIN_ELEVATION_DISTANCE_KM = 10;
 const MAX_ELEVATION_DISTANCE_KM = 500;
 /** The prefix of the nautical zones, which begin outside territorial waters. */
 const OCEAN_ZONE_PREFIX = 'Etc/';
 
-// By default geo-tz keeps every boundary polygon that it has read.
-setCache({ store: new LRUCache<string, object>({ max: 200 }) });
+// By default geo-tz keeps every boundary polygon that it has read, at some 250 kB an entry.
+setCache({ store: new LRUCache<string, object>({ max: 32 }) });
 
 function findTimeZone({ lat, lon }: Coordinates): string {
   // All zones meet at the North Pole.
@@ -39,10 +42,12 @@ export function resolveLocation({ lat, lon }: Coordinates): ForecastLocation {
   const isAtSea = timeZone.startsWith(OCEAN_ZONE_PREFIX);
   const maxDistanceKm = isAtSea ? MAX_LABEL_DISTANCE_KM : MAX_ELEVATION_DISTANCE_KM;
   const places = findNearbyPlaces({ lat, lon }, maxDistanceKm);
+  const townDistanceKm = places?.nearest.distanceKm ?? Infinity;
   const nearestCity =
-    places && places.nearest.distanceKm <= MAX_LABEL_DISTANCE_KM
+    places && townDistanceKm <= MAX_LABEL_DISTANCE_KM
       ? toCity(places.bestKnown.place)
       : createRemoteArea({ lat, lon }, isAtSea);
   const elevationM = isAtSea ? 0 : (places?.nearest.place.elevationM ?? null);
-  return { lat, lon, timeZone, nearestCity, elevationM };
+  const isElevationUncertain = !isAtSea && townDistanceKm > MAX_CERTAIN_ELEVATION_DISTANCE_KM;
+  return { lat, lon, timeZone, nearestCity, elevationM, isElevationUncertain };
 }

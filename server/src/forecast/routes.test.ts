@@ -21,11 +21,23 @@ test.each([
   ['lat=91&lon=0', 'lat'],
   ['lat=0&lon=east', 'lon'],
   ['lat=0&lon=180.1', 'lon'],
+  ['lat=0&lon=360', 'lon'],
+  ['lat=40,4&lon=0', 'lat'],
+  ['lat=NaN&lon=0', 'lat'],
+  ['lat=0x10&lon=0', 'lat'],
+  ['lat=1&lat=2&lon=0', 'lat'],
 ])('?%s is rejected with a message that names %s', async (query, parameterName) => {
   const response = await sendRequest(`/forecast?${query}`);
   expect(response.statusCode).toBe(400);
   expect(response.json().message).toContain(parameterName);
 });
+
+test.each(['lat=+1.5&lon=-.5', 'lat=1E-7&lon=-1e-7', 'lat=-90&lon=180'])(
+  '?%s is accepted',
+  async (query) => {
+    expect((await sendRequest(`/forecast?${query}`)).statusCode).toBe(200);
+  },
+);
 
 describe('run age', () => {
   test.each([

@@ -11,7 +11,7 @@ import { createPointSeriesReader } from './store/readPointSeries';
 const decimalSchema = z
   .string()
   .trim()
-  .regex(/^[+-]?(\d+\.?\d*|\.\d+)(e-\d+)?$/, 'expected decimal degrees')
+  .regex(/^[+-]?(\d+(\.\d*)?|\.\d+)(e-\d+)?$/i, 'expected decimal degrees, such as -3.7')
   .transform(Number);
 
 const forecastQuerySchema = z.object({

@@ -61,6 +61,30 @@ describe('clear-sky UV', () => {
     expect((await fetchHour(12)).clearSkyUv).toBeGreaterThan(baseline.clearSkyUv * 1.25);
   });
 
+  test.each([
+    ['before the first step', 10, { stepHours: [36] }],
+    ['after the last step', 36, { stepHours: [12] }],
+    ['without shortwave', 10, { stepHours: [12], fields: { shortwave: NaN } }],
+  ])('keeps the snow in an estimated hour %s', async (_case, hourOffset, options) => {
+    const baseline = await fetchHour(hourOffset);
+    await loadRun({ ...options, fields: { ...options.fields, snowDepthM: 0.3 } });
+    const hour = await fetchHour(hourOffset);
+    expect(hour.dataSource).toBe('estimate');
+    expect(hour.clearSkyUv / baseline.clearSkyUv).toBeCloseTo(1.26, 1);
+  });
+
+  test.each([
+    ['the model terrain on an ice sheet far above the nearest town', 66, -45, 1.14],
+    ['the town in a town below the model terrain', 43.7, 7.27, 1],
+    ['sea level at sea', 0, 0, 1],
+  ])('uses the elevation of %s', async (_case, lat, lon, expectedGain) => {
+    await loadRun();
+    const baseline = await fetchHour(12, { lat, lon });
+    await loadRun({ fields: { orographyM: 3000 } });
+    const { clearSkyUv } = await fetchHour(12, { lat, lon });
+    expect(clearSkyUv / baseline.clearSkyUv).toBeCloseTo(expectedGain, 1);
+  });
+
   test('reads missing snow depth as no snow', async () => {
     await loadRun();
     const baseline = await fetchHour(12);

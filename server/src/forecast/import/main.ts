@@ -1,6 +1,6 @@
 import { connectDatabase, migrateDatabase } from '../../database/connectDatabase';
-import { describeError } from './describeError';
 import type { ProgressListener } from '../store/writeRun';
+import { describeError } from './describeError';
 import { formatRunTime } from './gfsLayout';
 import { importRun } from './importRun';
 import { parseImportArguments } from './parseImportArguments';

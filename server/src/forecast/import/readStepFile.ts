@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { describeError } from './describeError';
 import { type FieldName, getAveragingStartHour, type Grid } from '../store/modelRun';
+import { describeError } from './describeError';
 import { GFS_FIELDS, type GfsField, isMessageOfField } from './gfsFields';
 import { formatRunTime, getStepPath, type RunId } from './gfsLayout';
 import { type DecodedMessage, decodeMessage } from './grib/decodeMessage';

@@ -13,7 +13,7 @@ export interface LayerFile {
 }
 
 /**
- * A run arrives step by step and is stored place by place. Transposing it through a temporary file
+ * A run arrives step by step and is stored tile by tile. Transposing it through a temporary file
  * keeps memory use independent of its size.
  */
 export async function createLayerFile(grid: Grid): Promise<LayerFile> {

@@ -27,8 +27,18 @@ export interface ModelRun {
   loadStep(stepHour: number): StepGrids | Promise<StepGrids>;
 }
 
+export type PointStep = Record<StepField, number> & { stepHour: number };
+
+/** A run's values at one point; NaN is a missing value. */
+export interface PointSeries {
+  runTimeMs: number;
+  isSynthetic: boolean;
+  orographyM: number;
+  steps: PointStep[];
+}
+
 /** GFS restarts its running means every 6 hours. */
-export const AVERAGING_PERIOD_HOURS = 6;
+const AVERAGING_PERIOD_HOURS = 6;
 
 export function getAveragingStartHour(stepHour: number): number {
   return Math.max(0, Math.ceil(stepHour / AVERAGING_PERIOD_HOURS) - 1) * AVERAGING_PERIOD_HOURS;

@@ -85,8 +85,9 @@ export async function writeRun(
     await layerFile.appendLayer(encodeSamples('orographyM', run.orographyM));
     for (const [stepIndex, stepHour] of run.stepHours.entries()) {
       const step = await run.loadStep(stepHour);
-      for (const field of STEP_FIELDS)
+      for (const field of STEP_FIELDS) {
         await layerFile.appendLayer(encodeSamples(field, step[field]));
+      }
       onProgress('Reading steps', stepIndex + 1, run.stepHours.length);
     }
     await commitRun(database, run, layerFile, onProgress);
