@@ -2,7 +2,9 @@ import { type Href, useRouter } from 'expo-router';
 
 import { useEntitlement } from '../../state/entitlement/useEntitlement';
 
-export type PaidRoute = '/skin-analysis' | '/new-plan' | '/check-in' | '/session';
+export const PAID_ROUTES = ['/skin-analysis', '/new-plan', '/check-in', '/session'] as const;
+
+export type PaidRoute = (typeof PAID_ROUTES)[number];
 
 /** The Paywall opens `next` after a purchase. */
 export function getPaywallHref(next: PaidRoute): Href {

@@ -24,7 +24,7 @@ const NOTICE_POINTS: ListPoint[] = [
   {
     icon: 'lock-closed-outline',
     title: 'Photos stay private',
-    detail: 'Our server analyses each one, then discards it.',
+    detail: 'Each one is analysed, then discarded.',
   },
 ];
 

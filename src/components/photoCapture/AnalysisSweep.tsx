@@ -55,7 +55,7 @@ function SweepBand() {
     transform: [{ translateY: `${15 + progress.get() * 70}%` }],
   }));
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, sweepStyle]}>
+    <Animated.View testID="sweep-band" style={[StyleSheet.absoluteFill, sweepStyle]}>
       <LinearGradient {...SWEEP_GRADIENT} style={styles.band} />
     </Animated.View>
   );

@@ -58,7 +58,11 @@ function describeForecastChange(day: PlanDay, formatter: Formatter): string {
 
 /** One sentence for each reason why `day` is rest or differs from the plain ramp. */
 export function explainPlanDay(day: PlanDay, formatter: Formatter): string[] {
-  const adjustmentTexts = day.adjustmentReasons.map((reason) =>
+  // Both reasons say that the ramp is behind, so one sentence is enough.
+  const reasons = day.adjustmentReasons.includes('missedDay')
+    ? day.adjustmentReasons.filter((reason) => reason !== 'earlierRestDay')
+    : day.adjustmentReasons;
+  const adjustmentTexts = reasons.map((reason) =>
     reason === 'newerForecast'
       ? describeForecastChange(day, formatter)
       : ADJUSTMENT_REASON_TEXTS[reason],

@@ -54,7 +54,11 @@ export const PRIVACY_PAGE: AboutPage = {
       paragraphs: ['These are in Settings, and none of them needs a subscription.'],
       entries: [
         { term: 'Export', detail: 'Get all your records as one file, without photos.' },
-        { term: 'Delete', detail: 'Remove a photo or a plan at any time.' },
+        {
+          term: 'Delete',
+          detail:
+            'Remove a photo, a plan or a session at any time. A deleted session’s dose stays on this phone for 14 days, so that your limits still allow for it.',
+        },
         {
           term: 'Sign out',
           detail: 'Your history and photos stay on this phone, hidden until you sign in again.',
@@ -62,7 +66,26 @@ export const PRIVACY_PAGE: AboutPage = {
         {
           term: 'Delete your account',
           detail:
-            'This erases your account on the server, and your history and photos on this phone. Cancel a subscription separately, in the store.',
+            'This erases your account on the server, and your history and photos on this phone. Your other phones erase theirs when they next connect. Cancel a subscription separately, in the store.',
+        },
+      ],
+    },
+    {
+      title: 'After you delete your account',
+      entries: [
+        {
+          term: 'A signed-out phone',
+          detail: 'It can’t be told, so it keeps its copy, hidden, until you remove the app.',
+        },
+        {
+          term: 'Your phones’ sign-ins',
+          detail:
+            'The server keeps a scrambled trace of each for up to 400 days, linked to nobody, to tell that phone to erase its copy.',
+        },
+        {
+          term: 'Sign in with Apple',
+          detail:
+            'The server keeps Apple’s identifier and token, linked to no account, until Apple confirms that they’re revoked.',
         },
       ],
     },

@@ -1,7 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
-import { pressButton } from '../../../test/helpers/accessActions';
+import type { ApiFault } from '../../../dev/client/apiMonitor';
+import { DEFAULT_EMAIL } from '../../../dev/client/launchOptions';
+import { pressButton, signInByEmail } from '../../../test/helpers/accessActions';
+import { switchToNewPhone } from '../../../test/helpers/historySteps';
 import { renderApp, type RenderAppOptions } from '../../../test/helpers/renderApp';
 import { buildSkinProfile, buildSkinReport } from '../../../test/sync/buildRecords';
 
@@ -139,4 +142,51 @@ test('starting a plan asks for notification permission', async () => {
   await screen.findByText('Coming up');
 
   expect(await app.services.notifier.getPermission()).toBe('granted');
+});
+
+test('it says so when none of the dates has sun to tan in', async () => {
+  await renderApp({ ...SUBSCRIBER, now: '2027-01-19T09:00:00Z' });
+
+  expect(screen.getByText(/^None of these days has sun/)).toBeOnTheScreen();
+});
+
+test('a new skin type returns to the form with its input', async () => {
+  await renderApp(SUBSCRIBER);
+  fireEvent.press(screen.getByRole('radio', { name: '7 days' }));
+
+  await pressButton(/^Skin type III/);
+  await pressButton('Pick my type instead');
+  fireEvent.press(await screen.findByRole('radio', { name: /^Type 2,/ }));
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: /^Skin type II,/ })).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: '7 days' })).toBeChecked();
+});
+
+describe('on a new phone', () => {
+  async function openBeforeFirstSync(syncFault: ApiFault) {
+    const app = await renderApp(SUBSCRIBER);
+    await switchToNewPhone(app, '/sign-in');
+    app.setApiFault('/sync', syncFault);
+    await signInByEmail(app, DEFAULT_EMAIL);
+    await app.waitForIdle();
+    await app.openRoute('/new-plan');
+    return app;
+  }
+
+  test('it asks for no selfie while the profile is syncing', async () => {
+    await openBeforeFirstSync('noResponse');
+
+    expect(screen.getByLabelText('Loading your history')).toBeOnTheScreen();
+    expect(screen.queryByText('First, your skin')).not.toBeOnTheScreen();
+  });
+
+  test('a failed sync can be repeated, and the form opens with the synced profile', async () => {
+    const app = await openBeforeFirstSync('networkError');
+
+    app.setApiFault('/sync', null);
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Skin type III')).toBeOnTheScreen();
+  });
 });

@@ -1,12 +1,14 @@
 import { useRouter } from 'expo-router';
 
 import { EntitlementGate } from '../../components/access/EntitlementGate';
+import { HistoryNotice, HistorySkeleton } from '../../components/history/HistoryStatus';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { getLatestTanLevel, getMinTargetShade } from '../../engine/plan/planStart';
 import { useRecords } from '../../state/records/useRecords';
 import { useSkinProfile } from '../../state/skinProfile/useSkinProfile';
+import { useIsRestoringHistory } from '../../state/sync/useIsRestoringHistory';
 import { NewPlanFlow } from './NewPlanFlow';
 
 export function NewPlanScreen() {
@@ -32,8 +34,19 @@ function NewPlanContent() {
 
 function ProfileRequired() {
   const router = useRouter();
+  const header = <ScreenHeader title="New plan" />;
+
+  // On a new phone the account's profile arrives with the first sync.
+  if (useIsRestoringHistory())
+    return (
+      <ScreenFrame header={header}>
+        <HistorySkeleton />
+      </ScreenFrame>
+    );
+
   return (
-    <ScreenFrame header={<ScreenHeader title="New plan" />}>
+    <ScreenFrame header={header}>
+      <HistoryNotice />
       <StateMessage
         icon="person-outline"
         title="First, your skin"

@@ -34,7 +34,9 @@ export function StartDateField({ form }: { form: PlanFormState }) {
       />
       {startOption?.peakUv !== null && !startOption?.hasWindow && (
         <AppText variant="caption" color="secondaryText">
-          That day has no gentle sun to use, so your plan would begin with a rest day.
+          {dateOptions.some(({ hasWindow }) => hasWindow)
+            ? 'That day has no gentle sun to use, so your plan would begin with a rest day.'
+            : 'None of these days has sun to tan in. Try another destination.'}
         </AppText>
       )}
     </SectionBlock>

@@ -41,7 +41,7 @@ export function TargetShadeCard(props: TargetShadeCardProps) {
           <Slider
             tapToSeek
             accessibilityLabel="Target shade"
-            aria-valuetext={`Shade ${targetShade}`}
+            accessibilityValue={{ text: `Shade ${targetShade}` }}
             minimumValue={minTargetShade}
             maximumValue={MAX_TARGET_SHADE}
             step={1}

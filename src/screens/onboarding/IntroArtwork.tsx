@@ -90,7 +90,7 @@ export function UvGaugeArtwork({ size }: ArtworkProps) {
 }
 
 /** A portrait in an oval guide over the six skin-type swatches. */
-export function SelfieArtwork({ size }: ArtworkProps) {
+export function PortraitArtwork({ size }: ArtworkProps) {
   const skinColor = SKIN_TYPE_COLORS[3];
   return (
     <ArtworkCanvas size={size}>

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionButton } from '../../components/ui/ActionButton';
 import { AppText } from '../../components/ui/AppText';
 import { FlexColumn, FlexRow } from '../../components/ui/Flex';
+import { useAndroidBackHandler } from '../../components/ui/useAndroidBackHandler';
 import { useThemeTokens } from '../../components/ui/useThemeTokens';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/metrics';
 import { ONBOARDING_PAGES, type OnboardingPageContent } from './onboardingPages';
@@ -16,23 +17,27 @@ const LAST_PAGE_INDEX = ONBOARDING_PAGES.length - 1;
 const NON_ARTWORK_HEIGHT = 440;
 
 interface OnboardingPagerProps {
+  pageIndex: number;
+  onPageChange: (pageIndex: number) => void;
   onUseLocation: () => void;
   onChooseCity: () => void;
 }
 
-export function OnboardingPager({ onUseLocation, onChooseCity }: OnboardingPagerProps) {
+export function OnboardingPager(props: OnboardingPagerProps) {
+  const { pageIndex, onPageChange, onUseLocation, onChooseCity } = props;
   const { colors } = useThemeTokens();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const pagerRef = useRef<ScrollView>(null);
-  const [pageIndex, setPageIndex] = useState(0);
   const isLastPage = pageIndex === LAST_PAGE_INDEX;
 
   function showPage(index: number) {
-    setPageIndex(index);
+    onPageChange(index);
     pagerRef.current?.scrollTo({ x: index * width, animated: !isMotionReduced });
   }
+
+  useAndroidBackHandler(pageIndex > 0 ? () => showPage(pageIndex - 1) : null);
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.page, paddingTop: insets.top }]}>
@@ -63,8 +68,12 @@ export function OnboardingPager({ onUseLocation, onChooseCity }: OnboardingPager
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}
+        // The pager mounts again, on its last page, after the city search.
+        onContentSizeChange={() =>
+          pagerRef.current?.scrollTo({ x: pageIndex * width, animated: false })
+        }
         onMomentumScrollEnd={({ nativeEvent }) =>
-          setPageIndex(Math.round(nativeEvent.contentOffset.x / width))
+          onPageChange(Math.round(nativeEvent.contentOffset.x / width))
         }
       >
         {ONBOARDING_PAGES.map((page, index) => (
@@ -101,17 +110,19 @@ function OnboardingPage({
     Math.min(width - 2 * SPACING.gutter, height - NON_ARTWORK_HEIGHT),
   );
   return (
-    <ScrollView aria-hidden={!isCurrent} style={{ width }} contentContainerStyle={styles.page}>
-      <View style={styles.artwork}>
-        <Artwork size={artworkSize} />
+    <ScrollView style={{ width }} contentContainerStyle={styles.pageContent}>
+      <View aria-hidden={!isCurrent} style={styles.page}>
+        <View style={styles.artwork}>
+          <Artwork size={artworkSize} />
+        </View>
+        <AppText variant="overline" color="accent">
+          {overline}
+        </AppText>
+        <AppText role="heading" variant="display">
+          {headline}
+        </AppText>
+        <AppText color="secondaryText">{body}</AppText>
       </View>
-      <AppText variant="overline" color="accent">
-        {overline}
-      </AppText>
-      <AppText role="heading" variant="display">
-        {headline}
-      </AppText>
-      <AppText color="secondaryText">{body}</AppText>
     </ScrollView>
   );
 }
@@ -120,6 +131,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.gutter },
   step: { width: 36, height: 4, borderRadius: 2 },
+  pageContent: { flexGrow: 1 },
   page: {
     flexGrow: 1,
     paddingHorizontal: SPACING.gutter,

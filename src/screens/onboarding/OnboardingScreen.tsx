@@ -18,6 +18,7 @@ import { OnboardingPager } from './OnboardingPager';
 
 export function OnboardingScreen() {
   const appState = useAppState();
+  const [pageIndex, setPageIndex] = useState(0);
   const [isChoosingCity, setIsChoosingCity] = useState(false);
   useAndroidBackHandler(isChoosingCity ? () => setIsChoosingCity(false) : null);
 
@@ -52,6 +53,8 @@ export function OnboardingScreen() {
         </ScreenFrame>
       ) : (
         <OnboardingPager
+          pageIndex={pageIndex}
+          onPageChange={setPageIndex}
           onUseLocation={() => void requestLocation()}
           onChooseCity={() => setIsChoosingCity(true)}
         />

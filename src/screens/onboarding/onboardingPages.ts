@@ -3,7 +3,7 @@ import type { ComponentType } from 'react';
 import {
   type ArtworkProps,
   LocationArtwork,
-  SelfieArtwork,
+  PortraitArtwork,
   TimerArtwork,
   UvGaugeArtwork,
 } from './IntroArtwork';
@@ -24,7 +24,7 @@ export const ONBOARDING_PAGES: readonly OnboardingPageContent[] = [
     body: 'Live UV, the day’s peak and a plain answer on whether to tan right now. Always free.',
   },
   {
-    Artwork: SelfieArtwork,
+    Artwork: PortraitArtwork,
     overline: 'Made for your skin',
     headline: 'One selfie.\nA plan for your trip.',
     body: 'Three, five or seven days that follow the forecast, with minutes and SPF for your skin type.',

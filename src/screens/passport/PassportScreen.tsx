@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { HistoryNotice, HistorySkeleton } from '../../components/history/HistoryStatus';
 import { HeroHeader, HeroTitle } from '../../components/ui/HeroHeader';
 import { NoticeBanner } from '../../components/ui/NoticeBanner';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
@@ -8,7 +9,6 @@ import { StatusChip } from '../../components/ui/StatusChip';
 import type { BadgeCode } from '../../schemas/badge';
 import { usePassport } from '../../state/badges/usePassport';
 import { useIsRestoringHistory } from '../../state/sync/useIsRestoringHistory';
-import { HistoryNotice, HistorySkeleton } from '../tracker/HistoryStatus';
 import { BadgeSheet } from './BadgeSheet';
 import { ClosestBadgeCard } from './ClosestBadgeCard';
 import { PassportHero } from './PassportHero';

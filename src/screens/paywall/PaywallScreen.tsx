@@ -1,37 +1,16 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 
 import { AdultConfirmation } from '../../components/photoCapture/AdultConfirmation';
-import { useToast } from '../../components/toast/useToast';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useAndroidBackHandler } from '../../components/ui/useAndroidBackHandler';
 import type { ProductId } from '../../schemas/billing';
 import { useEntitlement } from '../../state/entitlement/useEntitlement';
 import { SignInFlow } from '../signIn/SignInFlow';
-import { useFinishSheet } from '../signIn/useFinishSheet';
 import { OfferStep } from './OfferStep';
 import { StatusStep } from './StatusStep';
+import { useFinishWhenUnlocked } from './useFinishWhenUnlocked';
 import { useOfferings } from './useOfferings';
 import { usePurchaseFlow } from './usePurchaseFlow';
-
-/** Leaves the Paywall when the entitlement arrives, by a purchase, a restore or a late approval. */
-function useFinishWhenUnlocked(): void {
-  const { isEntitled, entitlement } = useEntitlement();
-  const { nextRoute, finishSheet } = useFinishSheet();
-  const showToast = useToast();
-  const isFocused = useIsFocused();
-  const [wasLocked, setWasLocked] = useState(false);
-  if (!isEntitled && !wasLocked) setWasLocked(true);
-
-  const finishPaywall = useEffectEvent(() => {
-    finishSheet();
-    if (wasLocked) showToast(entitlement?.isTrial ? 'Your free trial is on' : 'You’re subscribed');
-  });
-  const isFinished = isEntitled && isFocused && (wasLocked || nextRoute !== undefined);
-  useEffect(() => {
-    if (isFinished) finishPaywall();
-  }, [isFinished]);
-}
 
 /** The notice and the sign-in are steps of this sheet, so a purchase leaves no other sheet behind. */
 export function PaywallScreen() {
@@ -56,7 +35,7 @@ export function PaywallScreen() {
   if (prerequisite?.step === 'signIn') {
     return (
       <SignInFlow
-        title="One step to your plan"
+        title={prerequisite.request.type === 'restore' ? 'Welcome back' : 'One last step'}
         onSignedIn={() => startRequest(prerequisite.request)}
         onCancel={resetFlow}
       />

@@ -12,7 +12,7 @@ export function CheckInPrompt({ snapshot }: { snapshot: PlanSnapshot }) {
       <ListRow
         icon="camera-outline"
         title="Morning check-in"
-        subtitle="A quick photo, before the sun."
+        subtitle="A quick photo to look for redness."
         onPress={() => openPaidRoute('/check-in')}
       />
     </ListGroup>

@@ -1,12 +1,14 @@
 import { useRouter } from 'expo-router';
 
 import { useOpenPaidRoute } from '../../components/access/useOpenPaidRoute';
+import { HistoryNotice, HistorySkeleton } from '../../components/history/HistoryStatus';
 import { ActionButton } from '../../components/ui/ActionButton';
 import { HeroHeader, HeroTitle } from '../../components/ui/HeroHeader';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { useEntitlement } from '../../state/entitlement/useEntitlement';
 import { usePlan } from '../../state/plan/usePlan';
 import { useRecords } from '../../state/records/useRecords';
+import { useIsRestoringHistory } from '../../state/sync/useIsRestoringHistory';
 import { EarlierPlans } from './EarlierPlans';
 import { PlanIntroCard } from './PlanIntroCard';
 import { PlanSummaryCard } from './PlanSummaryCard';
@@ -16,6 +18,7 @@ export function NoActivePlan() {
   const router = useRouter();
   const openPaidRoute = useOpenPaidRoute();
   const { isEntitled } = useEntitlement();
+  const isRestoring = useIsRestoringHistory();
   const latestPlan = usePlan(useRecords('plan').at(-1)?.id);
   const finishedPlan = latestPlan?.status === 'completed' ? latestPlan : null;
 
@@ -29,7 +32,7 @@ export function NoActivePlan() {
             subtitle={
               isEntitled
                 ? 'Plan 3, 5 or 7 days, at home or away.'
-                : 'Plans of 3, 5 or 7 days come with a subscription.'
+                : 'Plans and guided sessions need a subscription.'
             }
           />
         </HeroHeader>
@@ -42,7 +45,8 @@ export function NoActivePlan() {
         />
       }
     >
-      {finishedPlan ? (
+      <HistoryNotice />
+      {finishedPlan && (
         <PlanSummaryCard snapshot={finishedPlan}>
           <ActionButton
             isCompact
@@ -51,16 +55,14 @@ export function NoActivePlan() {
             onPress={() => router.push(`/plans/${finishedPlan.plan.id}`)}
           />
         </PlanSummaryCard>
-      ) : (
-        <PlanIntroCard />
       )}
-      {isEntitled && (
-        <ActionButton
-          variant="link"
-          label="Start a single session"
-          onPress={() => openPaidRoute('/session')}
-        />
-      )}
+      {!finishedPlan && (isRestoring ? <HistorySkeleton /> : <PlanIntroCard />)}
+      <ActionButton
+        variant="link"
+        icon={isEntitled ? undefined : 'lock-closed'}
+        label="Start a single session"
+        onPress={() => openPaidRoute('/session')}
+      />
       <EarlierPlans excludedPlanId={finishedPlan?.plan.id} />
     </ScreenFrame>
   );

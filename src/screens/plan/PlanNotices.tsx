@@ -42,7 +42,7 @@ export function ReminderNotice() {
       icon="notifications-off-outline"
       title="Reminders are off"
       message="Allow notifications to hear when your window opens."
-      action={{ label: 'Open settings', onPress: () => void system.openAppSettings() }}
+      action={{ label: 'Open system settings', onPress: () => void system.openAppSettings() }}
     />
   );
 }

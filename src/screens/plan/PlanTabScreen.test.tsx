@@ -98,7 +98,7 @@ test('earlier plans are paged and stay readable without a subscription', async (
   await renderApp({ route: '/plan', entitlement: 'expired', history: { plans } });
   expect(screen.getAllByRole('button', { name: /Finished$/ })).toHaveLength(5);
 
-  await pressButton('Older plans');
+  await pressButton('Show older');
   await pressButton(/27–31 Mar 2027/);
 
   expect(await screen.findAllByLabelText(/^Day \d .*, Done/)).toHaveLength(5);

@@ -2,8 +2,8 @@ import { useToast } from '../../components/toast/useToast';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { NoticeBanner } from '../../components/ui/NoticeBanner';
 import { useAppState } from '../../state/AppStateContext';
-import { useEntitlement } from '../../state/entitlement/useEntitlement';
 import { ignoreError } from '../../state/createTaskQueue';
+import { useEntitlement } from '../../state/entitlement/useEntitlement';
 
 export function DeleteAccountSheet({ onDismiss }: { onDismiss: () => void }) {
   const { account, services } = useAppState();
@@ -14,7 +14,7 @@ export function DeleteAccountSheet({ onDismiss }: { onDismiss: () => void }) {
     <ConfirmSheet
       isDestructive
       title="Delete your account?"
-      message="Your plans, sessions, check-ins and stamps are erased from your account and this phone, along with your photos. This can’t be undone."
+      message="Your plans, sessions, check-ins and stamps are erased from your account and your signed-in phones, along with your photos. This can’t be undone."
       confirmLabel="Delete everything"
       onConfirm={() => account.deleteAccount().then(() => showToast('Account deleted'))}
       onDismiss={onDismiss}

@@ -3,13 +3,13 @@ import { DeleteButton } from '../../components/history/DeleteButton';
 import { StoredPhoto } from '../../components/photoCapture/StoredPhoto';
 import { AppText } from '../../components/ui/AppText';
 import { ListRow } from '../../components/ui/ListRow';
+import { PagedListGroup } from '../../components/ui/PagedListGroup';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useGoBack } from '../../components/ui/useGoBack';
 import { useAppState } from '../../state/AppStateContext';
 import { deletePhoto } from '../../state/history/deletePhoto';
-import { PagedListGroup } from './PagedListGroup';
 import { type PhotoReference, useStoredPhotos } from './useStoredPhotos';
 
 export function StoredPhotosScreen() {

@@ -3,6 +3,7 @@ import { getCityName } from '../../components/format/quantityFormat';
 import { DeleteButton } from '../../components/history/DeleteButton';
 import { AppText } from '../../components/ui/AppText';
 import { ListRow } from '../../components/ui/ListRow';
+import { PagedListGroup } from '../../components/ui/PagedListGroup';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { StateMessage } from '../../components/ui/StateMessage';
@@ -12,7 +13,6 @@ import { useAppState } from '../../state/AppStateContext';
 import { deletePlan } from '../../state/history/deletePlan';
 import { useActivePlan } from '../../state/plan/useActivePlan';
 import { useRecords } from '../../state/records/useRecords';
-import { PagedListGroup } from './PagedListGroup';
 
 export function StoredPlansScreen() {
   const goBack = useGoBack();

@@ -1,15 +1,13 @@
 import { useToast } from '../../components/toast/useToast';
 import { useGoBack } from '../../components/ui/useGoBack';
 import { SignInFlow } from './SignInFlow';
-import { useFinishSheet } from './useFinishSheet';
 
 export function SignInScreen() {
   const goBack = useGoBack();
   const showToast = useToast();
-  const { finishSheet } = useFinishSheet();
 
   function finishSignIn() {
-    finishSheet();
+    goBack();
     showToast('You’re signed in');
   }
 

@@ -1,7 +1,7 @@
 import { SKIN_TYPE_NUMERALS } from '../../components/format/quantityFormat';
+import { ScaleSlider } from '../../components/skin/ScaleSlider';
 import { SkinTypeScale } from '../../components/skin/SkinTypeScale';
 import { SKIN_TYPES } from '../../components/skin/skinTypeText';
-import { StepSlider } from '../../components/skin/StepSlider';
 import { AppText } from '../../components/ui/AppText';
 import { NoticeBanner } from '../../components/ui/NoticeBanner';
 import { SurfaceCard } from '../../components/ui/SurfaceCard';
@@ -28,15 +28,21 @@ export function TypeAdjustmentCard({
   selectedType,
   onChange,
 }: TypeAdjustmentCardProps) {
+  const lightestType = fitzpatrickSchema.parse(Math.max(1, analyzedType - 1));
+  const darkestType = fitzpatrickSchema.parse(Math.min(SKIN_TYPES.length, analyzedType + 1));
+
   return (
     <SurfaceCard>
       <SkinTypeScale fitzpatrick={selectedType} />
-      <StepSlider
+      <ScaleSlider
         accessibilityLabel="Adjust skin type"
         valueText={`Type ${selectedType}`}
         value={selectedType}
-        range={[Math.max(1, analyzedType - 1), Math.min(SKIN_TYPES.length, analyzedType + 1)]}
-        endLabels={['Lighter', 'Darker']}
+        range={[lightestType, darkestType]}
+        endLabels={[
+          `Lighter: type ${SKIN_TYPE_NUMERALS[lightestType]}`,
+          `Darker: type ${SKIN_TYPE_NUMERALS[darkestType]}`,
+        ]}
         onChange={(value) => onChange(fitzpatrickSchema.parse(value))}
       />
       {selectedType > analyzedType ? (

@@ -48,3 +48,13 @@ test('after a purchase the selfie analysis takes the place of the swatches', asy
 
   await waitFor(() => expect(app.getPathname()).toBe('/'));
 });
+
+test('the tan level starts at that of the latest check-in', async () => {
+  await renderApp({
+    route: '/skin-type',
+    entitlement: 'active',
+    history: { plans: [{ elapsedDays: 6 }] },
+  });
+
+  expect(screen.getByText('4 of 10')).toBeOnTheScreen();
+});

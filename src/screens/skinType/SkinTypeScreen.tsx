@@ -10,6 +10,8 @@ import { NoticeBanner } from '../../components/ui/NoticeBanner';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SPACING } from '../../constants/metrics';
+import { getLatestTanLevel } from '../../engine/plan/planStart';
+import { useRecords } from '../../state/records/useRecords';
 import { useSkinProfile } from '../../state/skinProfile/useSkinProfile';
 import { SelfieOffer } from './SelfieOffer';
 import { SkinTypeOptions } from './SkinTypeOptions';
@@ -17,8 +19,9 @@ import { TanLevelCard } from './TanLevelCard';
 
 export function SkinTypeScreen() {
   const profile = useSkinProfile();
+  const checkIns = useRecords('checkIn');
   const [fitzpatrick, setFitzpatrick] = useState(profile?.fitzpatrick ?? null);
-  const [tanLevel, setTanLevel] = useState(profile?.tanLevel ?? 0);
+  const [tanLevel, setTanLevel] = useState(profile ? getLatestTanLevel(profile, checkIns) : 0);
   const { saveProfile, isSaving, error } = useSaveSkinProfile();
   const isDarkerThanSaved = profile && fitzpatrick && fitzpatrick > profile.fitzpatrick;
 

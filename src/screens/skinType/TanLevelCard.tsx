@@ -1,4 +1,4 @@
-import { StepSlider } from '../../components/skin/StepSlider';
+import { ScaleSlider } from '../../components/skin/ScaleSlider';
 import { AppText } from '../../components/ui/AppText';
 import { FlexRow } from '../../components/ui/Flex';
 import { SurfaceCard } from '../../components/ui/SurfaceCard';
@@ -16,7 +16,7 @@ export function TanLevelCard({ tanLevel, onChange }: TanLevelCardProps) {
         <AppText variant="bodyStrong">Already have a tan?</AppText>
         <AppText variant="heading">{valueText}</AppText>
       </FlexRow>
-      <StepSlider
+      <ScaleSlider
         accessibilityLabel="Current tan level"
         valueText={valueText}
         value={tanLevel}

@@ -17,7 +17,7 @@ export function DayDetails({ day, today }: { day: DaySummary; today: string }) {
     <SectionBlock title={formatRelativeDate(date, today, 'full')}>
       {isRest && (
         <EntryCard
-          icon="moon"
+          icon="umbrella"
           title="Rest day"
           subtitle="Your skin recovers and your streak holds."
         />

@@ -30,7 +30,7 @@ export function SessionEntry({ log, isToday }: { log: SessionLog; isToday: boole
           qualifier={`at ${startTime}`}
           consequences={
             isToday
-              ? 'It will no longer count toward today’s limit, though your skin has still had that sun.'
+              ? 'It leaves your history, but still counts toward today’s limit: your skin has had that sun.'
               : 'Its minutes leave your totals and your streak. Your stamps stay.'
           }
           onDelete={() => deleteSessionLog(appState, log.id)}

@@ -104,7 +104,7 @@ test('a session is deleted only after the confirmation', async () => {
   await renderTracker({ sessionLog: buildDailySessions(2, TODAY) });
 
   await pressButton('Delete session at 10:00');
-  expect(await screen.findByText(/no longer count toward today’s limit/)).toBeOnTheScreen();
+  expect(await screen.findByText(/still counts toward today’s limit/)).toBeOnTheScreen();
   await pressButton('Cancel');
   expect(screen.getByLabelText('Minutes: 40')).toBeOnTheScreen();
 

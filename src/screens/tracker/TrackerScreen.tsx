@@ -1,3 +1,4 @@
+import { HistoryNotice, HistorySkeleton } from '../../components/history/HistoryStatus';
 import { AppText } from '../../components/ui/AppText';
 import { FlexRow } from '../../components/ui/Flex';
 import { HeroHeader, HeroTitle } from '../../components/ui/HeroHeader';
@@ -9,7 +10,6 @@ import { useAppState } from '../../state/AppStateContext';
 import { useIsRestoringHistory } from '../../state/sync/useIsRestoringHistory';
 import { DayDetails } from './DayDetails';
 import { EmptyTracker } from './EmptyTracker';
-import { HistoryNotice, HistorySkeleton } from './HistoryStatus';
 import { formatSpfRate } from './historyText';
 import { TrackerHero } from './TrackerHero';
 import { useTrackerCalendar } from './useTrackerCalendar';

@@ -8,7 +8,7 @@ interface DayMark {
 }
 
 export const DAY_MARKS: DayMark[] = [
-  { label: 'Rest', icon: 'moon', appliesTo: ({ isRest }) => isRest },
+  { label: 'Rest', icon: 'umbrella', appliesTo: ({ isRest }) => isRest },
   { label: 'Check-in', icon: 'camera', appliesTo: ({ checkIns }) => checkIns.length > 0 },
   { label: 'Logged sun', icon: 'sunny', appliesTo: ({ exposureLogs }) => exposureLogs.length > 0 },
 ];

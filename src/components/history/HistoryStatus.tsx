@@ -1,8 +1,8 @@
-import { FlexColumn } from '../../components/ui/Flex';
-import { NoticeBanner } from '../../components/ui/NoticeBanner';
-import { SkeletonBlock } from '../../components/ui/SkeletonBlock';
 import { useAppState } from '../../state/AppStateContext';
 import { useSyncStatus } from '../../state/sync/useSyncStatus';
+import { FlexColumn } from '../ui/Flex';
+import { NoticeBanner } from '../ui/NoticeBanner';
+import { SkeletonBlock } from '../ui/SkeletonBlock';
 
 export function HistorySkeleton() {
   return (

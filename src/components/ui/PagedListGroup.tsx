@@ -1,17 +1,21 @@
 import { type ReactNode, useState } from 'react';
 
-import { ActionButton } from '../../components/ui/ActionButton';
-import { ListGroup } from '../../components/ui/ListGroup';
-
-const PAGE_SIZE = 20;
+import { ActionButton } from './ActionButton';
+import { ListGroup } from './ListGroup';
 
 interface PagedListGroupProps<Item> {
+  /** Newest first. */
   items: Item[];
+  pageSize?: number;
   renderRow: (item: Item) => ReactNode;
 }
 
-export function PagedListGroup<Item>({ items, renderRow }: PagedListGroupProps<Item>) {
-  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+export function PagedListGroup<Item>({
+  items,
+  pageSize = 20,
+  renderRow,
+}: PagedListGroupProps<Item>) {
+  const [rowCount, setRowCount] = useState(pageSize);
   return (
     <>
       <ListGroup>{items.slice(0, rowCount).map(renderRow)}</ListGroup>
@@ -19,7 +23,7 @@ export function PagedListGroup<Item>({ items, renderRow }: PagedListGroupProps<I
         <ActionButton
           variant="secondary"
           label="Show older"
-          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+          onPress={() => setRowCount(rowCount + pageSize)}
         />
       )}
     </>

@@ -6,7 +6,7 @@ import { AppText } from '../ui/AppText';
 import { FlexRow } from '../ui/Flex';
 import { useThemeTokens } from '../ui/useThemeTokens';
 
-interface StepSliderProps {
+interface ScaleSliderProps {
   accessibilityLabel: string;
   /** What a screen reader says for the current value. */
   valueText: string;
@@ -16,8 +16,8 @@ interface StepSliderProps {
   onChange: (value: number) => void;
 }
 
-/** A slider over whole numbers, with a word under each end. */
-export function StepSlider(props: StepSliderProps) {
+/** A slider over whole numbers, with a label under each end. */
+export function ScaleSlider(props: ScaleSliderProps) {
   const { accessibilityLabel, valueText, value, range, endLabels, onChange } = props;
   const { colors } = useThemeTokens();
   return (
