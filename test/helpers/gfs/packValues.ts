@@ -31,7 +31,9 @@ function packBits(values: ArrayLike<number>, getBitCount: (index: number) => num
 }
 
 function findMinimum(values: Int32Array): number {
-  return values.reduce((minimum, value) => Math.min(minimum, value));
+  let minimum = Infinity;
+  for (const value of values) minimum = Math.min(minimum, value);
+  return minimum;
 }
 
 /** Template 5.3, complex packing of first differences, as GFS uses. */
@@ -67,10 +69,11 @@ function packComplex(integers: Int32Array) {
 
 /** NaN values go into a bitmap, and a constant field is stored without data. */
 export function packValues(values: Float32Array, decimalCount: number): Buffer[] {
-  const presentValues = values.filter((value) => !Number.isNaN(value));
-  const scaled = new Int32Array(
-    presentValues.map((value) => Math.round(value * 10 ** decimalCount)),
-  );
+  const presentValues = values.includes(NaN)
+    ? values.filter((value) => !Number.isNaN(value))
+    : values;
+  const scale = 10 ** decimalCount;
+  const scaled = new Int32Array(presentValues.map((value) => Math.round(value * scale)));
   const minimum = scaled.length > 0 ? findMinimum(scaled) : 0;
   const isConstant = scaled.every((value) => value === minimum);
   const { template, parameters, data } = isConstant

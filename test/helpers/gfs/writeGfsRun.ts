@@ -75,12 +75,15 @@ function encodeStep(
     const fieldValue =
       field && field in fields ? fields[field] : (value ?? createShortwaveField(() => 1.1));
     if (fieldValue == null || (isMean && stepHour === 0)) return [];
-    const values = new Float32Array(columnCount * (180 / spacingDegrees + 1)).map((_, index) => {
-      if (typeof fieldValue === 'number') return fieldValue;
-      const lat = 90 - Math.floor(index / columnCount) * spacingDegrees;
-      const lon = (index % columnCount) * spacingDegrees;
-      return fieldValue({ lat, lon, stepHour, startHour, runTimeMs });
-    });
+    const values = new Float32Array(columnCount * (180 / spacingDegrees + 1));
+    if (typeof fieldValue === 'number') values.fill(fieldValue);
+    else {
+      for (let index = 0; index < values.length; index++) {
+        const lat = 90 - Math.floor(index / columnCount) * spacingDegrees;
+        const lon = (index % columnCount) * spacingDegrees;
+        values[index] = fieldValue({ lat, lon, stepHour, startHour, runTimeMs });
+      }
+    }
     const [category = 0, parameterNumber = 0, levelType = 0, levelValue = 0] = codes;
     const bytes = encodeMessage({
       ...{ runTimeMs, spacingDegrees, category, parameterNumber, levelType, levelValue },
