@@ -38,6 +38,13 @@ export function migrateRecord(record: StoredRecord, migrations = RECORD_MIGRATIO
   return { ...record, ...content, formatVersion: getFormatVersion(type, migrations) };
 }
 
+const compiledSchemas: Partial<Record<RecordType, z.ZodType<RecordValue>>> = {};
+
+/** The launch validates every stored record, which a compiled schema does several times faster. */
+function getCompiledSchema(type: RecordType): z.ZodType<RecordValue> {
+  return (compiledSchemas[type] ??= z.compile(recordSchemas[type]));
+}
+
 export function decodeRecord(record: StoredRecord, migrations = RECORD_MIGRATIONS): DecodedRecord {
   const { type, id } = record;
   if (record.fields === null) return { status: 'deleted' };
@@ -46,7 +53,7 @@ export function decodeRecord(record: StoredRecord, migrations = RECORD_MIGRATION
   }
   try {
     const { fields } = migrateRecord(record, migrations);
-    return { status: 'valid', value: recordSchemas[type].parse({ ...fields, id }) };
+    return { status: 'valid', value: getCompiledSchema(type).parse({ ...fields, id }) };
   } catch (error) {
     const message = error instanceof z.ZodError ? z.prettifyError(error) : String(error);
     return { status: 'invalid', message };

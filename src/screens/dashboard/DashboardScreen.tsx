@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { SectionBlock } from '../../components/ui/SectionBlock';
@@ -22,6 +22,8 @@ const NEXT_DAY_COUNT = 7;
 export function DashboardScreen() {
   const localForecast = useLocalForecast();
   const nowMs = useCurrentTime(MINUTE_MS);
+  // The sections below the fold render after the first frame.
+  const isComplete = useDeferredValue(true, false);
   const { forecast, curve, isOffline, refresh } = localForecast;
 
   const outlooks = useMemo(
@@ -51,14 +53,18 @@ export function DashboardScreen() {
       <AccountNotices />
       <HourlyUvCard outlook={today} nowMs={nowMs} />
       <TodayPlanCard />
-      <SkinSection curve={curve} conditions={conditions} nowMs={nowMs} />
-      <SectionBlock title="Daylight">
-        <DaylightCard outlook={today} curve={curve} nowMs={nowMs} />
-      </SectionBlock>
-      {nextDays.length > 0 && (
-        <SectionBlock title="Next days">
-          <NextDaysCard outlooks={nextDays.slice(0, NEXT_DAY_COUNT)} />
-        </SectionBlock>
+      {isComplete && (
+        <>
+          <SkinSection curve={curve} conditions={conditions} nowMs={nowMs} />
+          <SectionBlock title="Daylight">
+            <DaylightCard outlook={today} curve={curve} nowMs={nowMs} />
+          </SectionBlock>
+          {nextDays.length > 0 && (
+            <SectionBlock title="Next days">
+              <NextDaysCard outlooks={nextDays.slice(0, NEXT_DAY_COUNT)} />
+            </SectionBlock>
+          )}
+        </>
       )}
     </ScreenFrame>
   );

@@ -11,12 +11,13 @@ import { readStoredValue } from '../storage/readStoredValue';
 
 const FORECASTS_KEY = 'device/forecasts';
 const MAX_FORECAST_COUNT = 4;
+const forecastsSchema = z.compile(z.array(forecastSchema));
 
 export type ForecastCache = Awaited<ReturnType<typeof loadForecastCache>>;
 
 /** The latest forecast of each of the last few locations, newest first, for launch and offline use. */
 export async function loadForecastCache(storage: KeyValueStorage, writeQueue: WriteQueue) {
-  const storedForecasts = await readStoredValue(storage, FORECASTS_KEY, z.array(forecastSchema));
+  const storedForecasts = await readStoredValue(storage, FORECASTS_KEY, forecastsSchema);
   const store = createStore(() => ({ forecasts: storedForecasts ?? [] }));
 
   function replaceForecasts(forecasts: Forecast[]) {

@@ -10,11 +10,13 @@ import { storedRecordSchema, type RecordValue, type StoredRecord } from '../../s
  */
 export const PAGE_RECORD_COUNT = 50;
 
-const lineSchema = storedRecordSchema.extend({
-  // Not copied key by key, which would slow the launch: the type's own schema validates them next.
-  fields: z.custom<StoredRecord['fields']>((fields) => typeof fields === 'object'),
-  isUnsynced: z.boolean().optional(),
-});
+const lineSchema = z.compile(
+  storedRecordSchema.extend({
+    // Not copied key by key, which would slow the launch: the type's own schema validates them next.
+    fields: z.custom<StoredRecord['fields']>((fields) => typeof fields === 'object'),
+    isUnsynced: z.boolean().optional(),
+  }),
+);
 
 export interface RecordEntry {
   record: StoredRecord;
