@@ -4,8 +4,8 @@ import type { PermissionStatus } from '../../../src/services/types';
 import { LOCATION_PRESETS, type LocationPreset } from '../locationPresets';
 import { createFakePermission, type FakePermission } from './fakePermission';
 
-/** "denied" denies the permission; "unavailable" grants it, but no position arrives. */
-export type FakePosition = LocationPreset | Coordinates | 'denied' | 'unavailable';
+/** "denied" denies the permission. With it granted, "unavailable" rejects and "noResponse" hangs. */
+export type FakePosition = LocationPreset | Coordinates | 'denied' | 'unavailable' | 'noResponse';
 
 export interface FakeLocation extends LocationProvider, FakePermission {
   /** Also grants or denies the permission. */
@@ -13,7 +13,7 @@ export interface FakeLocation extends LocationProvider, FakePermission {
 }
 
 export function getPositionCoordinates(position: FakePosition): Coordinates | null {
-  if (position === 'denied' || position === 'unavailable') return null;
+  if (position === 'denied' || position === 'unavailable' || position === 'noResponse') return null;
   const { lat, lon } = typeof position === 'string' ? LOCATION_PRESETS[position] : position;
   return { lat, lon };
 }
@@ -31,6 +31,7 @@ export function createFakeLocation(
       if ((await permission.getPermission()) !== 'granted') {
         throw new Error('location permission is not granted');
       }
+      if (position === 'noResponse') return new Promise(() => {});
       const coordinates = getPositionCoordinates(position);
       if (!coordinates) throw new Error('current location is unavailable');
       return coordinates;
