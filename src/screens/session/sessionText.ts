@@ -1,3 +1,4 @@
+import { formatSideMinutes } from '../../components/plan/planDayText';
 import type {
   CutReason,
   SessionCut,
@@ -34,7 +35,7 @@ const CUT_CAUSES: Record<CutReason, string> = {
 
 /** "20 + 20 min". */
 export function formatSides({ frontMinutes, backMinutes }: SideMinutes): string {
-  return `${frontMinutes}\u00A0+\u00A0${backMinutes}\u00A0min`;
+  return formatSideMinutes({ frontMin: frontMinutes, backMin: backMinutes });
 }
 
 export function describeCut({ reason, before, after }: SessionCut): string {

@@ -40,8 +40,8 @@ export function TypeAdjustmentCard({
         value={selectedType}
         range={[lightestType, darkestType]}
         endLabels={[
-          `Lighter: type ${SKIN_TYPE_NUMERALS[lightestType]}`,
-          `Darker: type ${SKIN_TYPE_NUMERALS[darkestType]}`,
+          `Lighter (${SKIN_TYPE_NUMERALS[lightestType]})`,
+          `Darker (${SKIN_TYPE_NUMERALS[darkestType]})`,
         ]}
         onChange={(value) => onChange(fitzpatrickSchema.parse(value))}
       />

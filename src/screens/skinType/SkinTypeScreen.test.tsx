@@ -36,7 +36,7 @@ test('a type darker than the saved one says that it lengthens sessions', async (
   expect(await screen.findByText('A darker type lengthens your sessions.')).toBeOnTheScreen();
 });
 
-test('after a purchase the selfie analysis takes the place of the swatches', async () => {
+test('after a purchase the selfie analysis replaces the swatches', async () => {
   const app = await renderApp({ entitlement: 'none' });
   await pressButton('Pick my skin type');
   await pressButton(/Use a selfie/);
