@@ -22,7 +22,7 @@ export const createHost: CreateHost = async (_clock, notificationLog) => {
   simulateSafeArea();
   installInspector();
   const { apiUrl = getDevApiUrl(location.hostname), options } = globalThis.sunpaceLaunch ?? {};
-  const photoStore = await createBrowserPhotoStore();
+  const photoStore = createBrowserPhotoStore();
   const permissions = options?.permissions;
 
   notificationLog.setPermission(permissions?.notifications ?? 'granted');

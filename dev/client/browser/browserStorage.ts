@@ -10,13 +10,16 @@ export const browserSecureStorage: SecureStorage = {
 };
 
 /** The fake photo store, with its stored photos copied to IndexedDB to outlive a reload. */
-export async function createBrowserPhotoStore(): Promise<FakePhotoStore> {
-  const store = createFakePhotoStore({
-    photos: new Map(await entries<string, Blob>()),
-    createUri: (photo) => URL.createObjectURL(photo),
+export function createBrowserPhotoStore(): FakePhotoStore {
+  const store = createFakePhotoStore({ createUri: (photo) => URL.createObjectURL(photo) });
+  // As on a phone, the launch does not wait for photos.
+  const photosLoaded = entries<string, Blob>().then((storedPhotos) => {
+    for (const [key, photo] of storedPhotos) store.photos.set(key, photo);
   });
   return {
     ...store,
+    getPhotoUri: (userId, photoId) => photosLoaded.then(() => store.getPhotoUri(userId, photoId)),
+    listPhotoIds: (userId) => photosLoaded.then(() => store.listPhotoIds(userId)),
     async savePhoto(userId, photoId, temporaryUri) {
       await set(`${userId}/${photoId}`, await store.createUploadPart(temporaryUri));
       await store.savePhoto(userId, photoId, temporaryUri);
