@@ -1,5 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { DEFAULT_EMAIL } from '../../../dev/client/launchOptions';
+import { signInByEmail } from '../../../test/helpers/accessActions';
+import { switchToNewPhone } from '../../../test/helpers/historySteps';
 import { renderApp } from '../../../test/helpers/renderApp';
 import { HOUR_MS, SECOND_MS } from '../../engine/time';
 
@@ -179,4 +182,15 @@ test('a known skin type gives a time to burn and a vitamin D time', async () => 
 
   expect(await screen.findByLabelText(/^Time to burn: 2\d min$/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Vitamin D, rough estimate: (9|1\d) min$/)).toBeOnTheScreen();
+});
+
+test('the skin type is not asked for while the account’s history is loading', async () => {
+  const app = await renderApp({ entitlement: 'active', history: {} });
+  await switchToNewPhone(app, '/sign-in');
+  app.setApiFault('/sync', 'noResponse');
+
+  await signInByEmail(app, DEFAULT_EMAIL);
+  await screen.findByText('Your skin today');
+
+  expect(screen.queryByRole('button', { name: 'Pick my skin type' })).not.toBeOnTheScreen();
 });

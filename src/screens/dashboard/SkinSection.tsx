@@ -6,12 +6,14 @@ import { ActionButton } from '../../components/ui/ActionButton';
 import { AppText } from '../../components/ui/AppText';
 import { FlexRow } from '../../components/ui/Flex';
 import { SectionBlock } from '../../components/ui/SectionBlock';
+import { SkeletonBlock } from '../../components/ui/SkeletonBlock';
 import { StatusChip } from '../../components/ui/StatusChip';
 import { SurfaceCard } from '../../components/ui/SurfaceCard';
 import { SKIN_TYPE_COLORS } from '../../constants/colors';
 import type { CurrentConditions } from '../../engine/outlook/currentConditions';
 import type { UvCurve } from '../../engine/uvCurve';
 import { useSkinProfile } from '../../state/skinProfile/useSkinProfile';
+import { useIsRestoringHistory } from '../../state/sync/useIsRestoringHistory';
 import { ExposureCard } from './ExposureCard';
 
 interface SkinSectionProps {
@@ -38,6 +40,7 @@ export function SkinSection(props: SkinSectionProps) {
 
 function SkinTypePrompt() {
   const router = useRouter();
+  if (useIsRestoringHistory()) return <SkeletonBlock height={180} />;
   return (
     <SurfaceCard>
       <FlexRow aria-hidden gap="tiny">

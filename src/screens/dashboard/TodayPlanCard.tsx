@@ -7,9 +7,11 @@ import { AppText } from '../../components/ui/AppText';
 import { FlexColumn, FlexRow } from '../../components/ui/Flex';
 import { IconGlyph } from '../../components/ui/IconGlyph';
 import { IconTile } from '../../components/ui/IconTile';
+import { SkeletonBlock } from '../../components/ui/SkeletonBlock';
 import { PressableCard, SurfaceCard } from '../../components/ui/SurfaceCard';
 import { useEntitlement } from '../../state/entitlement/useEntitlement';
 import { useActivePlan } from '../../state/plan/useActivePlan';
+import { useIsRestoringHistory } from '../../state/sync/useIsRestoringHistory';
 
 const TITLE = 'Plan your tan';
 const DESCRIPTION = 'The gentler hours and the right minutes for your skin, day by day.';
@@ -18,7 +20,9 @@ export function TodayPlanCard() {
   const activePlan = useActivePlan();
   const { isEntitled } = useEntitlement();
   const openPaidRoute = useOpenPaidRoute();
+  const isRestoringHistory = useIsRestoringHistory();
   if (activePlan) return <ActivePlanCard snapshot={activePlan} />;
+  if (isRestoringHistory) return <SkeletonBlock height={140} />;
 
   const invitation = (
     <FlexRow>
