@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import { constants as zlibConstants } from 'node:zlib';
 
 import fastifyCompress from '@fastify/compress';
@@ -45,6 +46,26 @@ function disableKeepAliveOnClose(server: FastifyInstance): void {
   });
 }
 
+/**
+ * Discards the rest of a body whose request was answered early, because a phone reads the response
+ * only after sending all of it. Such a connection is not idle, so `close()` would wait for it.
+ */
+function discardUnreadBodies(server: FastifyInstance): void {
+  const drainingSockets = new Set<Socket>();
+  server.addHook('onResponse', async ({ raw, socket }) => {
+    if (raw.complete || !socket.readable) return;
+    function removeSocket() {
+      drainingSockets.delete(socket);
+      socket.off('close', removeSocket);
+    }
+    drainingSockets.add(socket.on('close', removeSocket));
+    raw.unpipe().on('end', removeSocket).resume();
+  });
+  server.addHook('preClose', async () => {
+    for (const socket of drainingSockets) socket.destroy();
+  });
+}
+
 /** A Fastify instance with what all routes share: validation, errors, logs and compression. */
 export function createHttpServer({ log, trustedProxies }: HttpOptions): FastifyInstance {
   const server = Fastify({
@@ -64,6 +85,7 @@ export function createHttpServer({ log, trustedProxies }: HttpOptions): FastifyI
   server.setNotFoundHandler(handleNotFound);
   ignoreContentTypeOfEmptyBody(server);
   disableKeepAliveOnClose(server);
+  discardUnreadBodies(server);
 
   server.register(fastifyHelmet);
   // Higher levels save a few hundred bytes of a forecast for three times the CPU time.
