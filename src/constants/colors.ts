@@ -108,7 +108,7 @@ export const SKIN_TYPE_COLORS: Record<Fitzpatrick, string> = {
   6: '#543423',
 };
 
-/** Tan levels 0 to 10. The scale is relative to the user's own untanned skin. */
+/** Tan levels 0 to 10, on one scale for everyone. A selfie gives its type's shade, 0 to 5. */
 export const TAN_SHADE_COLORS = [
   '#F6E3CE',
   '#F1D8BB',

@@ -3,6 +3,7 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { createPlanScenario } from '../../../test/helpers/createPlanScenario';
 import { createTestServer } from '../../../test/helpers/createTestServer';
 import { createPhotoForm, readTestPhoto } from '../../../test/helpers/testPhotos';
+import { createBlankPng } from '../../../test/helpers/testPhotosEncodings';
 
 const portrait = readTestPhoto('portrait');
 const burnedPortrait = readTestPhoto('portrait-burned');
@@ -62,6 +63,30 @@ describe('POST /checkins/analyze', () => {
     expect(result.redness).toBe(2);
   });
 
+  it('reads a recovered face after a red morning as even and not red', async () => {
+    const previousCheckIns = [{ date: scenario.getDate(1), redness: 2, evenness: 3, tanLevel: 2 }];
+    const result = await postCheckIn({
+      currentPhoto: portrait,
+      previousPhoto: burnedPortrait,
+      checkInContext: JSON.stringify({ ...context, previousCheckIns }),
+    });
+    expect(result).toMatchObject({ redness: 0, evenness: 3 });
+  });
+
+  it('does not carry over redness that was reported with a baseline photo', async () => {
+    const date = scenario.getDate(1);
+    const baseline = await postCheckIn({
+      currentPhoto: portrait,
+      checkInContext: JSON.stringify({ ...context, date, reportedRedness: 1 }),
+    });
+    const result = await postCheckIn({
+      currentPhoto: portrait,
+      previousPhoto: portrait,
+      checkInContext: JSON.stringify({ ...context, previousCheckIns: [{ ...baseline, date }] }),
+    });
+    expect([baseline.redness, result.redness]).toEqual([1, 0]);
+  });
+
   it('returns the reported redness when it is higher than the measured one', async () => {
     const checkInContext = JSON.stringify({ ...context, reportedRedness: 1 });
     const parts = { currentPhoto: portrait, previousPhoto: portrait, checkInContext };
@@ -72,13 +97,31 @@ describe('POST /checkins/analyze', () => {
     ['is absent', {}],
     ['is too dark', { previousPhoto: readTestPhoto('too-dark') }],
     ['has no face', { previousPhoto: readTestPhoto('no-face') }],
-    ['is truncated', { previousPhoto: portrait.subarray(0, 5000) }],
   ])('returns a baseline when the previous photo %s', async (_, parts) => {
     expect(await postCheckIn({ currentPhoto: portrait, ...parts })).toMatchObject({
       status: 200,
       redness: 0,
       evenness: 3,
       tanLevel: profile.tanLevel,
+    });
+  });
+
+  it.each([
+    [400, 'is truncated', () => portrait.subarray(0, 5000)],
+    [413, 'has over 50 megapixels', () => createBlankPng(7100, 7100)],
+  ])('answers %i and names the previous photo when it %s', async (status, _, createFile) => {
+    const parts = { currentPhoto: portrait, previousPhoto: await createFile() };
+    expect(await postCheckIn(parts)).toMatchObject({
+      status,
+      message: expect.stringContaining('previousPhoto'),
+    });
+  });
+
+  it('answers 400 and names a misspelled part', async () => {
+    const parts = { currentPhoto: burnedPortrait, previous_photo: portrait };
+    expect(await postCheckIn(parts)).toMatchObject({
+      status: 400,
+      message: expect.stringContaining('previous_photo'),
     });
   });
 
@@ -98,6 +141,16 @@ describe('POST /checkins/analyze', () => {
       status: 400,
       message: expect.stringContaining('checkInContext'),
     });
+  });
+
+  it('answers 400 for a context that is labelled as JSON and is malformed', async () => {
+    const response = await testServer.server.inject({
+      method: 'POST',
+      url: '/checkins/analyze',
+      headers: { ...subscriberHeaders, 'content-type': 'multipart/form-data; boundary=edge' },
+      body: '--edge\r\nContent-Disposition: form-data; name="checkInContext"\r\nContent-Type: application/json\r\n\r\n{\r\n--edge--',
+    });
+    expect(response.statusCode).toBe(400);
   });
 
   it('answers 402 without an entitlement', async () => {

@@ -15,10 +15,22 @@ const RESPONSES: Record<PhotoErrorCode, [statusCode: number, message: string]> =
   photo_greyscale: [403, 'The photo has no colour'],
   photo_blurred: [403, 'The face is blurred or too small'],
 };
+const FILE_ERROR_CODES: PhotoErrorCode[] = ['invalid_photo', 'photo_too_large'];
 
 /** Returns the measurement in `result`, or throws the response that explains its absence. */
 export function requireMeasurement(result: PhotoResult): SkinMeasurement {
   if ('measurement' in result) return result.measurement;
   const [statusCode, message] = RESPONSES[result.errorCode];
   throw new ApiError(statusCode, result.errorCode, message);
+}
+
+/**
+ * The user cannot retake the previous photo, so a refused one gives null and the current photo
+ * becomes a baseline. An invalid or oversized file is still the client's error.
+ */
+export function getPreviousMeasurement(result: PhotoResult): SkinMeasurement | null {
+  if ('measurement' in result) return result.measurement;
+  if (!FILE_ERROR_CODES.includes(result.errorCode)) return null;
+  const [statusCode, message] = RESPONSES[result.errorCode];
+  throw new ApiError(statusCode, result.errorCode, `previousPhoto: ${message}`);
 }

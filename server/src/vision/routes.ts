@@ -9,7 +9,7 @@ import { measureSkinChange } from './checkIn/measureSkinChange';
 import { scoreCheckIn } from './checkIn/scoreCheckIn';
 import { classifySkin } from './classifySkin';
 import { createPhotoPool } from './photoPool';
-import { requireMeasurement } from './requireMeasurement';
+import { getPreviousMeasurement, requireMeasurement } from './requireMeasurement';
 import { parseJsonPart, photoSchema, readMultipartBody, UPLOAD_LIMITS } from './uploads';
 
 export const visionRoutes: FastifyPluginAsyncZod = async (server) => {
@@ -43,7 +43,8 @@ export const visionRoutes: FastifyPluginAsyncZod = async (server) => {
       schema: {
         summary: 'Compare a morning photo with the previous one and adjust the plan',
         consumes: ['multipart/form-data'],
-        body: z.object({
+        // A misnamed previousPhoto must not pass as a baseline with no redness.
+        body: z.strictObject({
           currentPhoto: photoSchema,
           previousPhoto: photoSchema.optional(),
           checkInContext: z.preprocess(parseJsonPart, checkInContextSchema),
@@ -57,11 +58,8 @@ export const visionRoutes: FastifyPluginAsyncZod = async (server) => {
         previousPhoto && pool.measurePhoto(previousPhoto),
       ]);
       const current = requireMeasurement(currentResult);
-      // The user cannot retake the previous photo, so an unusable one makes this one a baseline.
-      const change =
-        previousResult && 'measurement' in previousResult
-          ? measureSkinChange(current, previousResult.measurement)
-          : null;
+      const previous = previousResult && getPreviousMeasurement(previousResult);
+      const change = previous ? measureSkinChange(current, previous) : null;
       const scores = scoreCheckIn(checkInContext, change);
       return resolveCheckIn(checkInContext, scores, server.clock.getTime());
     },

@@ -1,4 +1,4 @@
-import type { FastifyRequest } from 'fastify';
+import type { FastifyError, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import { ApiError } from '../http/ApiError';
@@ -18,9 +18,9 @@ export async function readMultipartBody(request: FastifyRequest): Promise<void> 
       valuesByName.set(part.fieldname, part.type === 'file' ? await part.toBuffer() : part.value);
     }
   } catch (error) {
-    // An exceeded limit has a status code; the parser's syntax errors have none.
-    if (error instanceof Error && 'statusCode' in error) throw error;
-    throw new ApiError(400, 'invalid_input', 'The multipart body is malformed or incomplete');
+    const { statusCode, message } = error as FastifyError;
+    if (statusCode === 413) throw error;
+    throw new ApiError(400, 'invalid_input', `The multipart body is malformed: ${message}`);
   }
   request.body = Object.fromEntries(valuesByName);
 }

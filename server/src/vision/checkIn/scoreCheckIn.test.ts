@@ -2,8 +2,8 @@ import { describe, expect, it } from 'vitest';
 
 import { scoreCheckIn } from './scoreCheckIn';
 
-function buildChange({ erythema = 0, maxErythema = erythema, pigment = 0 }) {
-  return { erythema, maxErythema, pigment, patchiness: 0 };
+function buildChange({ erythema = 0, maxErythema = erythema, pigment = 0, patchiness = 0 }) {
+  return { erythema, maxErythema, pigment, patchiness };
 }
 
 function buildCheckIn(dayNumber, fields = {}) {
@@ -73,6 +73,20 @@ describe('redness', () => {
 
   it('reports a rise after a pale morning', () => {
     expect(scoreSeries([{ erythema: -3 }, { erythema: 4 }])[1].redness).toBe(1);
+  });
+});
+
+describe('evenness', () => {
+  it('falls with patchiness', () => {
+    expect(scoreChange({ patchiness: 3 }).evenness).toBe(1);
+  });
+
+  it('is even after a red photo', () => {
+    expect(scoreChange({ patchiness: 3 }, { previousPhotoRedness: 1 }).evenness).toBe(3);
+  });
+
+  it('is even when redness fades that no check-in recorded', () => {
+    expect(scoreChange({ erythema: -4, patchiness: 3 }).evenness).toBe(3);
   });
 });
 

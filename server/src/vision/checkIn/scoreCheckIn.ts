@@ -48,10 +48,18 @@ function scoreRedness(previousIndex: number, { erythema, maxErythema }: SkinChan
   return { redness, rednessIndex: clampValue(summedIndex, minIndex, 3) };
 }
 
+/** A fading burn changes some patches more than others, and an uneven result raises exposure. */
+function scoreEvenness(previousIndex: number, { erythema, patchiness }: SkinChange): number {
+  const minPreviousIndex = -erythema / ERYTHEMA_PER_LEVEL;
+  const wasRed = countReached(REDNESS_THRESHOLDS, Math.max(previousIndex, minPreviousIndex)) > 0;
+  return wasRed ? 3 : 3 - countReached(PATCHINESS_THRESHOLDS, patchiness);
+}
+
 /** Adds `change` to the comparison photo's own scores. With no change the photo is a baseline. */
 export function scoreCheckIn(context: CheckInContext, change: SkinChange | null): SkinScores {
   const { series, latest } = listEarlierScores(context);
-  if (!change) return { redness: 0, evenness: 3, tanLevel: latest.tanLevel };
+  // Without an index, redness that the user reports today would count as this photo's own.
+  if (!change) return { redness: 0, rednessIndex: 0, evenness: 3, tanLevel: latest.tanLevel };
 
   const { previousPhotoRedness, previousPhotoTanLevel } = context;
   const previousRedness = getPreviousIndex(
@@ -67,7 +75,7 @@ export function scoreCheckIn(context: CheckInContext, change: SkinChange | null)
 
   return {
     ...scoreRedness(previousRedness, change),
-    evenness: 3 - countReached(PATCHINESS_THRESHOLDS, change.patchiness),
+    evenness: scoreEvenness(previousRedness, change),
     // A tan fades over weeks, so within a plan a fall is noise.
     tanLevel: Math.max(latest.tanLevel, smoothedTanLevel),
     tanIndex,
