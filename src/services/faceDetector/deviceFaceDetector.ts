@@ -1,12 +1,17 @@
 import modelAsset from '@mediapipe/face_detection/face_detection_short_range.tflite';
 import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { decode } from 'jpeg-js';
 import { loadTensorflowModel, type TfliteModel } from 'react-native-fast-tflite';
 
+import { resizePhoto } from '../camera/resizePhoto';
 import type { FaceDetector } from './FaceDetector';
-import { createModelInput, getThumbnailSize, isFaceDetected, type RgbaImage } from './faceModel';
+import {
+  createModelInput,
+  FACE_MODEL_INPUT_SIDE,
+  isFaceDetected,
+  type RgbaImage,
+} from './faceModel';
 
 async function loadModel(): Promise<TfliteModel> {
   // An Android release build packs the asset as a resource, which the model loader cannot open.
@@ -16,14 +21,9 @@ async function loadModel(): Promise<TfliteModel> {
 }
 
 async function readThumbnail(photoUri: string): Promise<RgbaImage> {
-  const context = ImageManipulator.manipulate(photoUri);
-  const photo = await context.renderAsync();
-  const thumbnail = await context.resize(getThumbnailSize(photo)).renderAsync();
-  const { uri } = await thumbnail.saveAsync({ format: SaveFormat.JPEG, compress: 0.95 });
-  for (const nativeObject of [thumbnail, photo, context]) nativeObject.release();
-
-  const file = new File(uri);
+  const file = new File(await resizePhoto(photoUri, FACE_MODEL_INPUT_SIDE));
   try {
+    // Without `useTArray` the decoder needs Node's Buffer, which Hermes lacks.
     return decode(await file.bytes(), { useTArray: true });
   } finally {
     file.delete();
