@@ -15,11 +15,11 @@ import { createFakePermission } from '../fakes/fakePermission';
 import { createFakeSystem } from '../fakes/fakeSystem';
 import { browserSecureStorage, createBrowserPhotoStore } from './browserStorage';
 import { installInspector } from './inspector/installInspector';
-import { simulateSafeArea } from './simulateSafeArea';
+import { applyPhoneStyles } from './applyPhoneStyles';
 
 /** Fakes for what only a phone has, on storage that outlives a reload. */
 export const createHost: CreateHost = async (_clock, notificationLog) => {
-  simulateSafeArea();
+  applyPhoneStyles();
   installInspector();
   const { apiUrl = getDevApiUrl(location.hostname), options } = globalThis.sunpaceLaunch ?? {};
   const photoStore = createBrowserPhotoStore();

@@ -39,6 +39,11 @@ export const scenarios: Scenario[] = [
   { name: 'plan-locked', route: '/plan' },
   { name: 'plan-empty', route: '/plan', options: SUBSCRIBER },
   { name: 'plan-active', route: '/plan', options: MID_PLAN },
+  {
+    name: 'plan-window-open',
+    route: '/plan',
+    options: { ...SUBSCRIBER, now: '2027-01-19T15:50:00Z', history: FULL_HISTORY },
+  },
   { name: 'plan-burned', route: '/plan', options: BURNED },
   {
     name: 'plan-newer-forecast',

@@ -90,7 +90,7 @@ export const scenarios: Scenario[] = [
   createScenario('running-swim', [...START, 9.3, 'Swim', 2]),
   createScenario('running-swim-limit', [...START, 9.3, 'Swim', 50]),
   createScenario('running-after-swim', [...START, 9.3, 'Swim', 3, 'Back in the shade']),
-  createScenario('running-cool-down', [...START, 27], { history: {} }),
+  createScenario('running-cool-down', [...START, 39.5]),
   createScenario('running-stop', [...START, 9.3, 'Stop']),
   createScenario('summary-complete', [...START, 70]),
   createScenario('summary-stopped', [...START, 9.3, 'Stop', 'Stop session']),

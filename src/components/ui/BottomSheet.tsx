@@ -37,7 +37,7 @@ export function BottomSheet({ title, onDismiss, children }: BottomSheetProps) {
         <View
           aria-modal
           onAccessibilityEscape={onDismiss}
-          style={[styles.sheet, { backgroundColor: colors.sheet }]}
+          style={[styles.sheet, { backgroundColor: colors.sheet, borderColor: colors.border }]}
         >
           <ScrollView
             bounces={false}
@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   sheet: {
     flexShrink: 1,
+    borderWidth: StyleSheet.hairlineWidth,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     overflow: 'hidden',

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useScrollToTop } from 'expo-router';
 import { type ReactNode, useRef, useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
@@ -78,6 +79,7 @@ export function ScreenFrame({ header, hero, footer, onRefresh, children }: Scree
         </ScrollView>
         {footer && (
           <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, SPACING.item) }]}>
+            <LinearGradient colors={[`${colors.page}00`, colors.page]} style={styles.footerFade} />
             {footer}
           </View>
         )}
@@ -92,5 +94,13 @@ const styles = StyleSheet.create({
   refreshControl: { zIndex: 1 },
   scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, paddingHorizontal: SPACING.gutter, gap: SPACING.item },
+  footerFade: {
+    position: 'absolute',
+    top: -SPACING.medium,
+    left: 0,
+    right: 0,
+    height: SPACING.medium,
+    pointerEvents: 'none',
+  },
   footer: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.item, gap: SPACING.small },
 });

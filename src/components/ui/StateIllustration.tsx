@@ -1,18 +1,22 @@
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { useId } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { ARTWORK_COLORS } from '../../constants/colors';
 import { CARD_SHADOW } from '../../constants/metrics';
 import { IconGlyph, type IconName } from './IconGlyph';
 import { useThemeTokens } from './useThemeTokens';
 
+/** In a shorter window the drawing shrinks, so that the action under it stays visible. */
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 640;
+
 /** A sun over the sea, with a medallion whose icon names the state. */
 export function StateIllustration({ icon }: { icon: IconName }) {
   const { colors } = useThemeTokens();
   const gradientId = useId();
+  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT;
   return (
-    <View aria-hidden style={styles.frame}>
+    <View aria-hidden style={[styles.frame, isCompact && styles.compact]}>
       <Svg width={220} height={150} viewBox="0 0 220 150">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
@@ -43,6 +47,7 @@ export function StateIllustration({ icon }: { icon: IconName }) {
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center' },
+  compact: { marginVertical: -24, transform: [{ scale: 0.72 }] },
   medallion: {
     position: 'absolute',
     top: 84,

@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import { formatDate } from '../../components/format/dateFormat';
 import { useFormatter } from '../../components/format/useFormatter';
 import { AppText } from '../../components/ui/AppText';
@@ -12,6 +14,9 @@ import { getLocalDateAt, type UvCurve } from '../../engine/uvCurve';
 import type { Forecast } from '../../schemas/forecast';
 import { LocationButton } from './LocationButton';
 import { VerdictPanel } from './VerdictPanel';
+
+/** Below this width, two digits at full size leave no room for the temperature. */
+const MIN_WIDE_NUMERAL_WIDTH = 375;
 
 interface ConditionsHeroProps {
   forecast: Forecast;
@@ -32,6 +37,7 @@ function describeDataSource(forecast: Forecast, conditions: CurrentConditions): 
 export function ConditionsHero({ forecast, curve, conditions, isOffline }: ConditionsHeroProps) {
   const { formatTemperature, formatTimeAt } = useFormatter();
   const uv = roundHalfUp(conditions.uv);
+  const isNumeralReduced = useWindowDimensions().width < MIN_WIDE_NUMERAL_WIDTH && uv >= 10;
   const bandName = UV_BAND_NAMES[conditions.band];
   const temperature = formatTemperature(conditions.tempC);
 
@@ -42,9 +48,14 @@ export function ConditionsHero({ forecast, curve, conditions, isOffline }: Condi
   return (
     <HeroHeader tint={conditions.daylightEndMs === null ? 'night' : conditions.band}>
       <LocationButton deviceLabel={forecast.label} />
-      <FlexRow wrap justify="space-between" gap="tiny" style={{ marginVertical: -SPACING.small }}>
+      <FlexRow
+        wrap
+        justify="space-between"
+        gap="tiny"
+        style={!isNumeralReduced && { marginVertical: -SPACING.small }}
+      >
         <FlexRow accessible role="img" accessibilityLabel={`UV index ${uv}, ${bandName}`}>
-          <AppText variant="heroNumeral">{uv}</AppText>
+          <AppText variant={isNumeralReduced ? 'numeral' : 'heroNumeral'}>{uv}</AppText>
           <FlexColumn gap="none">
             <AppText variant="overline" maxFontSizeMultiplier={1.2}>
               UV index

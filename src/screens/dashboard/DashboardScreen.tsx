@@ -6,6 +6,7 @@ import { getCurrentConditions } from '../../engine/outlook/currentConditions';
 import { getDayOutlook } from '../../engine/outlook/dayOutlook';
 import { MINUTE_MS } from '../../engine/time';
 import { useLocalForecast } from '../../state/forecast/useLocalForecast';
+import { useActivePlan } from '../../state/plan/useActivePlan';
 import { useCurrentTime } from '../../state/useCurrentTime';
 import { AccountNotices } from './AccountNotices';
 import { ConditionsHero } from './ConditionsHero';
@@ -22,6 +23,7 @@ const NEXT_DAY_COUNT = 7;
 export function DashboardScreen() {
   const localForecast = useLocalForecast();
   const nowMs = useCurrentTime(MINUTE_MS);
+  const hasSessionToday = useActivePlan()?.today?.status === 'pending';
   // The sections below the fold render after the first frame.
   const isComplete = useDeferredValue(true, false);
   const { forecast, curve, isOffline, refresh } = localForecast;
@@ -51,8 +53,9 @@ export function DashboardScreen() {
     >
       <SkinWarnings conditions={conditions} />
       <AccountNotices />
+      {hasSessionToday && <TodayPlanCard />}
       <HourlyUvCard outlook={today} nowMs={nowMs} />
-      <TodayPlanCard />
+      {!hasSessionToday && <TodayPlanCard />}
       {isComplete && (
         <>
           <SkinSection curve={curve} conditions={conditions} nowMs={nowMs} />

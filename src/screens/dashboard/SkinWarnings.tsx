@@ -18,7 +18,7 @@ export function SkinWarnings({ conditions }: { conditions: CurrentConditions }) 
         tone="danger"
         icon="flame-outline"
         title="Your skin needs rest"
-        message="You reported a burn, so stay in the shade today, whatever the UV."
+        message="After a burn, stay in the shade today, whatever the UV."
       />
     );
   }

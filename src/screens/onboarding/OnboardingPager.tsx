@@ -104,10 +104,10 @@ function OnboardingPage({
   body,
   isCurrent,
 }: OnboardingPageContent & { isCurrent: boolean }) {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const artworkSize = Math.max(
     140,
-    Math.min(width - 2 * SPACING.gutter, height - NON_ARTWORK_HEIGHT),
+    Math.min(width - 2 * SPACING.gutter, height - NON_ARTWORK_HEIGHT * fontScale),
   );
   return (
     <ScrollView style={{ width }} contentContainerStyle={styles.pageContent}>

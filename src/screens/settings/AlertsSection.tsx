@@ -18,8 +18,8 @@ const TOGGLES = [
   {
     field: 'notifySession',
     icon: 'timer-outline',
-    title: 'Session alerts',
-    subtitle: 'Flip, stop and reapply.',
+    title: 'Session reminders',
+    subtitle: 'Before each day’s window. Flip and stop alerts are always on.',
   },
   {
     field: 'notifyMorning',

@@ -41,7 +41,7 @@ test('the theme and the toggles survive a restart', async () => {
   await app.restartApp(route);
 
   expect(await screen.findByRole('radio', { name: 'Dark' })).toBeChecked();
-  for (const name of ['Voice guidance', 'Session alerts', 'Morning reminder']) {
+  for (const name of ['Voice guidance', 'Session reminders', 'Morning reminder']) {
     expect(screen.getByRole('switch', { name })).not.toBeChecked();
   }
 });
