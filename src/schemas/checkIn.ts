@@ -10,7 +10,7 @@ const skinScoresSchema = z.object({
   tanLevel: tanLevelSchema,
   /**
    * The photo's own redness and tan, unrounded. The app stores them and sends them back, so that
-   * changes of less than a level a day add up. A baseline photo has neither.
+   * changes of less than a level a day add up. A baseline photo has no `tanIndex`.
    */
   rednessIndex: z.number().min(-1).max(3).optional(),
   tanIndex: z.number().min(-1).max(10).optional(),

@@ -28,7 +28,7 @@ export function Viewfinder({
   const guideUri = useStoredPhotoUri(guidePhotoId);
   const cameraRef = useRef<CameraHandle>(null);
   const isCapturingRef = useRef(false);
-  const [isReady, setIsReady] = useState(false);
+  const [cameraStatus, setCameraStatus] = useState<'starting' | 'ready' | 'failed'>('starting');
 
   const capture = useMutation({
     async mutationFn(cameraHandle: CameraHandle) {
@@ -48,18 +48,32 @@ export function Viewfinder({
 
   return (
     <>
+      {cameraStatus === 'failed' && (
+        <NoticeBanner
+          tone="danger"
+          message="The camera didn’t start. Close other apps that use it, then go back and try again."
+        />
+      )}
       {capture.isError && (
         <NoticeBanner tone="danger" message="The camera couldn’t take the photo. Try again." />
       )}
       <PhotoFrame accessible role="img" accessibilityLabel="Front camera, with an oval guide">
-        <camera.Preview ref={cameraRef} onReady={() => setIsReady(true)} />
+        <camera.Preview
+          ref={cameraRef}
+          onReady={() => setCameraStatus('ready')}
+          onError={() => setCameraStatus('failed')}
+        />
         {guideUri && <Image testID="guide-photo" source={{ uri: guideUri }} style={styles.guide} />}
         <FaceOvalOverlay />
       </PhotoFrame>
       <AppText color="secondaryText" align="center">
         {hint}
       </AppText>
-      <ShutterButton isBusy={capture.isPending} disabled={!isReady} onPress={capturePhoto} />
+      <ShutterButton
+        isBusy={capture.isPending}
+        disabled={cameraStatus !== 'ready'}
+        onPress={capturePhoto}
+      />
     </>
   );
 }

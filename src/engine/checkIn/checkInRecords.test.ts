@@ -55,6 +55,17 @@ it('orders comparison photos from the latest check-in to the profile selfie', ()
   expect(photoIds).toEqual(['2027-06-08', '2027-06-07', 'selfie']);
 });
 
+it.each([
+  [0.1, 0],
+  [1.45, 2],
+])(
+  'gives a comparison photo with redness index %d its own redness %i',
+  (rednessIndex, expected) => {
+    const checkIn = buildCheckIn('2027-06-07', { redness: 3, rednessIndex });
+    expect(listComparisonPhotos([checkIn], null)[0]?.redness).toBe(expected);
+  },
+);
+
 describe('tan level', () => {
   const records = [
     buildCheckIn('2027-06-09', { tanLevel: 4 }),

@@ -1,5 +1,6 @@
 import type { CheckIn } from '../../schemas/checkIn';
 import type { SkinProfile } from '../../schemas/skin';
+import { getRednessLevel } from './rednessLevel';
 
 export interface ComparisonPhoto {
   source: 'checkIn' | 'profile';
@@ -8,6 +9,11 @@ export interface ComparisonPhoto {
   redness: number;
   tanLevel: number;
   createdAt: string;
+}
+
+/** A check-in's `redness` includes what the user reported, which the photo may not show. */
+function getPhotoRedness({ redness, rednessIndex }: CheckIn): number {
+  return rednessIndex === undefined ? redness : getRednessLevel(rednessIndex);
 }
 
 /**
@@ -19,9 +25,11 @@ export function listComparisonPhotos(
   profile: Pick<SkinProfile, 'photoId' | 'tanLevel' | 'createdAt'> | null,
 ): ComparisonPhoto[] {
   const photos = checkIns
-    .flatMap(({ photoId, redness, tanLevel, createdAt }): ComparisonPhoto[] =>
-      photoId ? [{ source: 'checkIn', photoId, redness, tanLevel, createdAt }] : [],
-    )
+    .flatMap((checkIn): ComparisonPhoto[] => {
+      const { photoId, tanLevel, createdAt } = checkIn;
+      const redness = getPhotoRedness(checkIn);
+      return photoId ? [{ source: 'checkIn', photoId, redness, tanLevel, createdAt }] : [];
+    })
     .sort((left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt));
   if (!profile?.photoId) return photos;
   const { photoId, tanLevel, createdAt } = profile;

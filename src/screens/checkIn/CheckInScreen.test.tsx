@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useEffect } from 'react';
 
 import { SECOND_PLAN_DAY, submitCheckInPhoto } from '../../../test/helpers/checkInSteps';
 import {
@@ -65,6 +66,21 @@ test('a burn reported for the back does not make the next photo read red', async
   await submitCheckInPhoto();
 
   expect(await screen.findByLabelText('Redness: 0 of 3, None')).toBeOnTheScreen();
+});
+
+test('a camera that cannot start says so', async () => {
+  const app = await renderCheckIn();
+  app.services.camera.Preview = function FailingPreview({ onError }) {
+    useEffect(onError, [onError]);
+    return null;
+  };
+
+  fireEvent.press(await screen.findByRole('radio', { name: /^No\./ }));
+  fireEvent.press(
+    await screen.findByRole('button', { name: 'Take today’s photo', disabled: false }),
+  );
+
+  expect(await screen.findByText(/The camera didn’t start/)).toBeOnTheScreen();
 });
 
 test('redness 3 says when to see a doctor', async () => {

@@ -13,7 +13,7 @@ export function TanLevelCard({ tanLevel, onChange }: TanLevelCardProps) {
   return (
     <SurfaceCard>
       <FlexRow wrap justify="space-between" gap="tiny">
-        <AppText variant="bodyStrong">Already have a tan?</AppText>
+        <AppText variant="bodyStrong">Your shade now</AppText>
         <AppText variant="heading">{valueText}</AppText>
       </FlexRow>
       <ScaleSlider
@@ -21,7 +21,7 @@ export function TanLevelCard({ tanLevel, onChange }: TanLevelCardProps) {
         valueText={valueText}
         value={tanLevel}
         range={[0, 10]}
-        endLabels={['No tan', 'Deepest']}
+        endLabels={['Lightest', 'Deepest']}
         onChange={onChange}
       />
       <AppText variant="caption" color="secondaryText">

@@ -10,6 +10,8 @@ export interface CameraHandle {
 export interface CameraPreviewProps {
   ref: Ref<CameraHandle>;
   onReady: () => void;
+  /** The camera could not start, for example because another app is using it. */
+  onError: () => void;
 }
 
 export interface Camera extends PermissionGate {

@@ -34,7 +34,7 @@ function mockPhoto(width: number, height: number) {
 
 function capturePhoto() {
   const ref = createRef<CameraHandle>();
-  render(<deviceCamera.Preview ref={ref} onReady={jest.fn()} />);
+  render(<deviceCamera.Preview ref={ref} onReady={jest.fn()} onError={jest.fn()} />);
   return ref.current!.capturePhoto();
 }
 

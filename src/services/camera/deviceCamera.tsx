@@ -7,7 +7,7 @@ import { createPermissionGate } from '../createPermissionGate';
 import type { Camera, CameraPreviewProps } from './Camera';
 import { resizePhoto } from './resizePhoto';
 
-function Preview({ ref, onReady }: CameraPreviewProps) {
+function Preview({ ref, onReady, onError }: CameraPreviewProps) {
   const cameraViewRef = useRef<CameraView>(null);
 
   useImperativeHandle(ref, () => ({
@@ -30,6 +30,7 @@ function Preview({ ref, onReady }: CameraPreviewProps) {
       mirror
       style={StyleSheet.absoluteFill}
       onCameraReady={onReady}
+      onMountError={onError}
     />
   );
 }

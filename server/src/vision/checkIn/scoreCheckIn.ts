@@ -1,11 +1,10 @@
+import { getRednessLevel, REDNESS_THRESHOLDS } from '../../../../src/engine/checkIn/rednessLevel';
 import type { CheckInContext, SkinScores } from '../../../../src/schemas/checkIn';
 import { calculateMean, clampValue } from '../statistics';
 import type { SkinChange } from './measureSkinChange';
 
 /** In CIELAB a*. */
 const ERYTHEMA_PER_LEVEL = 4;
-/** The index at which redness 1, 2 and 3 begin. The first is a just-visible burn, 2.4 in a*. */
-const REDNESS_THRESHOLDS = [0.6, 1.45, 2.6];
 /** The patchiness at which evenness falls to 2, 1 and 0. */
 const PATCHINESS_THRESHOLDS = [2, 2.7, 4.5];
 const PIGMENT_PER_LEVEL = 0.1;
@@ -15,10 +14,6 @@ const TAN_SMOOTHING_COUNT = 3;
 const MIN_INDEX = -1;
 
 type EarlierScores = Omit<SkinScores, 'evenness'>;
-
-function countReached(thresholds: number[], value: number): number {
-  return thresholds.filter((threshold) => value >= threshold).length;
-}
 
 /** The profile selfie, then the check-ins before `context.date`, in date order. */
 function listEarlierScores({ profile, previousCheckIns, date }: CheckInContext) {
@@ -42,7 +37,7 @@ function getPreviousIndex(
 function scoreRedness(previousIndex: number, { erythema, maxErythema }: SkinChange) {
   const summedIndex = previousIndex + erythema / ERYTHEMA_PER_LEVEL;
   const maxIndex = Math.max(summedIndex, maxErythema / ERYTHEMA_PER_LEVEL);
-  const redness = countReached(REDNESS_THRESHOLDS, maxIndex);
+  const redness = getRednessLevel(maxIndex);
   // The index is at least that of its level, so that an equally red morning is red too.
   const minIndex = REDNESS_THRESHOLDS[redness - 1] ?? MIN_INDEX;
   return { redness, rednessIndex: clampValue(summedIndex, minIndex, 3) };
@@ -51,8 +46,10 @@ function scoreRedness(previousIndex: number, { erythema, maxErythema }: SkinChan
 /** A fading burn changes some patches more than others, and an uneven result raises exposure. */
 function scoreEvenness(previousIndex: number, { erythema, patchiness }: SkinChange): number {
   const minPreviousIndex = -erythema / ERYTHEMA_PER_LEVEL;
-  const wasRed = countReached(REDNESS_THRESHOLDS, Math.max(previousIndex, minPreviousIndex)) > 0;
-  return wasRed ? 3 : 3 - countReached(PATCHINESS_THRESHOLDS, patchiness);
+  const wasRed = getRednessLevel(Math.max(previousIndex, minPreviousIndex)) > 0;
+  return wasRed
+    ? 3
+    : 3 - PATCHINESS_THRESHOLDS.filter((threshold) => patchiness >= threshold).length;
 }
 
 /** Adds `change` to the comparison photo's own scores. With no change the photo is a baseline. */
