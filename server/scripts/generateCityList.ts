@@ -11,7 +11,7 @@ import { distance } from 'geokdbush';
 import { CITY_LIST_PATH, type RegionRecord } from '../src/cities/cityListFormat';
 import { toSearchKey } from '../src/cities/searchKey';
 import { type Destination, listDestinations } from './cityList/destinations';
-import { readGeoNames, type SourcePlace } from './cityList/readGeoNames';
+import { readGeoNames, type SourceLocality } from './cityList/readGeoNames';
 
 const MIN_POPULATION_FOR_LATIN_ALIASES = 10_000;
 const MIN_POPULATION_FOR_ALL_ALIASES = 300_000;
@@ -19,13 +19,17 @@ const MIN_POPULATION_FOR_ALL_ALIASES = 300_000;
 const DESTINATION_POPULATION = 1_000_000;
 const MAX_DESTINATION_DISTANCE_KM = 80;
 
-function toDestinationPlace(destination: Destination, places: SourcePlace[]): SourcePlace {
+function toDestinationLocality(
+  destination: Destination,
+  localities: SourceLocality[],
+): SourceLocality {
   const { countryCode, names, lat, lon } = destination;
   const [name = '', ...otherNames] = names;
-  const getDistanceKm = (place: SourcePlace) => distance(lon, lat, place.lon, place.lat);
-  const nearbyTowns = places
-    .filter((place) => place.countryCode === countryCode)
-    .filter((place) => getDistanceKm(place) <= MAX_DESTINATION_DISTANCE_KM)
+  const getDistanceKm = (locality: SourceLocality) =>
+    distance(lon, lat, locality.lon, locality.lat);
+  const nearbyTowns = localities
+    .filter((locality) => locality.countryCode === countryCode)
+    .filter((locality) => getDistanceKm(locality) <= MAX_DESTINATION_DISTANCE_KM)
     .sort((left, right) => getDistanceKm(left) - getDistanceKm(right));
   const [nearestTown] = nearbyTowns;
   if (!nearestTown) {
@@ -43,7 +47,7 @@ function toDestinationPlace(destination: Destination, places: SourcePlace[]): So
   return { ...nearestTown, name, aliases, lat, lon, population, kind: 'destination' };
 }
 
-function selectAliasKeys({ name, aliases, population }: SourcePlace): string[] {
+function selectAliasKeys({ name, aliases, population }: SourceLocality): string[] {
   if (population < MIN_POPULATION_FOR_LATIN_ALIASES) return [];
   const nameKey = toSearchKey(name);
   return [...new Set(aliases.map(toSearchKey))]
@@ -51,29 +55,29 @@ function selectAliasKeys({ name, aliases, population }: SourcePlace): string[] {
     .filter((key) => population >= MIN_POPULATION_FOR_ALL_ALIASES || /^[a-z ]+$/.test(key));
 }
 
-function groupByRegion(places: SourcePlace[]): RegionRecord[] {
+function groupByRegion(localities: SourceLocality[]): RegionRecord[] {
   const regionNameByCode = new Map(regionNames.map(({ code, name }) => [code, name]));
   const regions = new Map<string, RegionRecord>();
   const usedNames = new Set<string>();
-  for (const place of places.toSorted((left, right) => right.population - left.population)) {
-    const { countryCode, regionCode } = place;
+  for (const locality of localities.toSorted((left, right) => right.population - left.population)) {
+    const { countryCode, regionCode } = locality;
     const code = `${countryCode}.${regionCode}`;
     const regionName = regionNameByCode.get(code) ?? '';
-    const region = regions.get(code) ?? { countryCode, regionCode, regionName, places: [] };
+    const region = regions.get(code) ?? { countryCode, regionCode, regionName, localities: [] };
     regions.set(code, region);
-    const nameKey = toSearchKey(place.name);
-    const aliasKeys = selectAliasKeys(place);
-    region.places.push([
-      place.name,
-      Number(place.lat.toFixed(2)),
-      Number(place.lon.toFixed(2)),
-      Math.round(place.elevationM / 10) * 10,
-      Number(place.population.toPrecision(2)),
-      place.kind,
+    const nameKey = toSearchKey(locality.name);
+    const aliasKeys = selectAliasKeys(locality);
+    region.localities.push([
+      locality.name,
+      Number(locality.lat.toFixed(2)),
+      Number(locality.lon.toFixed(2)),
+      Math.round(locality.elevationM / 10) * 10,
+      Number(locality.population.toPrecision(2)),
+      locality.kind,
       usedNames.has(`${countryCode}.${nameKey}`),
       aliasKeys,
     ]);
-    if (place.kind === 'destination') continue;
+    if (locality.kind === 'destination') continue;
     for (const key of [nameKey, ...aliasKeys]) usedNames.add(`${countryCode}.${key}`);
   }
   return [...regions]
@@ -87,7 +91,7 @@ if (geoNamesPath === undefined) {
   process.exit(2);
 }
 const towns = readGeoNames(geoNamesPath);
-const destinations = listDestinations().map((entry) => toDestinationPlace(entry, towns));
+const destinations = listDestinations().map((entry) => toDestinationLocality(entry, towns));
 const regions = groupByRegion([...towns, ...destinations]);
 const outputUrl = new URL(`../${CITY_LIST_PATH}`, import.meta.url);
 writeFileSync(outputUrl, brotliCompressSync(JSON.stringify(regions)));

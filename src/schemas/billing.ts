@@ -23,7 +23,6 @@ export const entitlementResponseSchema = z.object({ entitlement: entitlementSche
 export type ProductId = z.infer<typeof productIdSchema>;
 export type Entitlement = z.infer<typeof entitlementSchema>;
 export type Receipt = z.infer<typeof receiptSchema>;
-export type EntitlementResponse = z.infer<typeof entitlementResponseSchema>;
 
 /** The subscription ids to create in App Store Connect and the Play Console. */
 export const STORE_PRODUCT_IDS: Record<ProductId, string> = {

@@ -24,4 +24,3 @@ export const apiErrorSchema = z.object({ code: z.string(), message: z.string() }
 
 export type Coordinates = z.infer<typeof coordinatesSchema>;
 export type City = z.infer<typeof citySchema>;
-export type ApiErrorBody = z.infer<typeof apiErrorSchema>;

@@ -13,5 +13,5 @@ export const scenarios: Scenario[] = [
   createScenario('no-skin-type', { now: '2027-06-15T12:30:00.000Z' }),
   createScenario('before-sunrise', { now: '2027-06-15T01:00:00.000Z' }),
   createScenario('no-uv-data', { isOffline: true }),
-  createScenario('no-place', { location: 'denied' }),
+  createScenario('no-location', { location: 'denied' }),
 ];

@@ -63,7 +63,7 @@ export const scenarios: Scenario[] = [
     permissions: { notifications: 'denied' },
   }),
   createScenario('start-inexact-alarms', [], { areExactAlarmsAllowed: false }),
-  createScenario('start-stronger-place', [], {
+  createScenario('start-stronger-location', [], {
     now: '2027-06-15T14:30:00.000Z',
     history: {},
     records: { settings: CANCUN_SETTINGS },
@@ -73,7 +73,7 @@ export const scenarios: Scenario[] = [
     history: {},
     records: { skinReport: [createBurnReport('2027-06-12')] },
   }),
-  createScenario('ask-place', [
+  createScenario('ask-location', [
     (controls) => controls.setLocation('denied'),
     (controls) => controls.restartApp({ records: { settings: CANCUN_SETTINGS } }),
     (controls) => controls.openRoute('/session'),

@@ -1,6 +1,6 @@
 /**
  * Islands, coasts and beaches that travellers search for and that the GeoNames list of populated
- * places lacks or ranks below a namesake. Each point is the main resort, not the summit. The list
+ * localities lacks or ranks below a namesake. Each point is the main resort, not the summit. The list
  * is model-written; the generator checks each point against a GeoNames town of the same country.
  *
  * Per country code: `Name/Alternate name lat lon`, separated by semicolons.

@@ -2,16 +2,16 @@ import { readFileSync } from 'node:fs';
 
 import { parse } from 'csv-parse/sync';
 
-import type { PlaceKind } from '../../src/cities/cityListFormat';
+import type { LocalityKind } from '../../src/cities/cityListFormat';
 
-export interface SourcePlace {
+export interface SourceLocality {
   name: string;
   aliases: string[];
   lat: number;
   lon: number;
   elevationM: number;
   population: number;
-  kind: PlaceKind;
+  kind: LocalityKind;
   countryCode: string;
   regionCode: string;
 }
@@ -38,10 +38,10 @@ const COLUMNS = [
   'modificationDate',
 ] as const;
 
-/** Historical, abandoned and destroyed places. */
+/** Historical, abandoned and destroyed localities. */
 const EXCLUDED_FEATURE_CODES = ['PPLH', 'PPLQ', 'PPLW'];
 
-export function readGeoNames(filePath: string): SourcePlace[] {
+export function readGeoNames(filePath: string): SourceLocality[] {
   const records = parse<Record<(typeof COLUMNS)[number], string>>(readFileSync(filePath), {
     columns: [...COLUMNS],
     delimiter: '\t',

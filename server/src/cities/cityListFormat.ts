@@ -4,16 +4,16 @@
 export const CITY_LIST_PATH = 'data/cityList.generated.json.br';
 
 /** A district is part of a city; a destination is an island, coast or beach. */
-export type PlaceKind = 'city' | 'district' | 'destination';
+export type LocalityKind = 'city' | 'district' | 'destination';
 
-export type PlaceRecord = [
+export type LocalityRecord = [
   name: string,
   lat: number,
   lon: number,
   elevationM: number,
   population: number,
-  kind: PlaceKind,
-  /** Whether a more populous place in the same country goes by this name. */
+  kind: LocalityKind,
+  /** Whether a more populous locality in the same country goes by this name. */
   hasNamesake: boolean,
   /** Alternate names as search keys. */
   aliasKeys: string[],
@@ -22,7 +22,7 @@ export type PlaceRecord = [
 export interface RegionRecord {
   countryCode: string;
   regionCode: string;
-  /** Empty for places outside any first-level division. */
+  /** Empty for localities outside any first-level division. */
   regionName: string;
-  places: PlaceRecord[];
+  localities: LocalityRecord[];
 }

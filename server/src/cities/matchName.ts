@@ -20,7 +20,7 @@ const SCORE_BONUSES: Record<KeyKind, { exact: number; prefix: number }> = {
 
 function toMatch(entry: IndexEntry, nameKey: string, penalty = 0): Match {
   const bonus = SCORE_BONUSES[entry.kind][entry.key === nameKey ? 'exact' : 'prefix'];
-  return { entry, score: Math.log10(entry.place.population + 100) + bonus - penalty };
+  return { entry, score: Math.log10(entry.locality.population + 100) + bonus - penalty };
 }
 
 export function sortByScore(matches: Match[]): Match[] {
@@ -35,7 +35,7 @@ export function matchExactName(nameKey: string): Match[] {
 
 export function matchPrefix(nameKey: string): Match[] {
   const entries = getIndexBucket(nameKey).filter(({ key }) => key.startsWith(nameKey));
-  // Beside a place of exactly this name, the start of some foreign alias is only noise.
+  // Beside a locality of exactly this name, the start of some foreign alias is only noise.
   const hasExactName = entries.some(({ key, kind }) => kind === 'name' && key === nameKey);
   return entries
     .filter(({ key, kind }) => !hasExactName || kind !== 'alias' || key === nameKey)

@@ -1,4 +1,4 @@
-import { getSpatialIndex } from './nearestPlace';
+import { getSpatialIndex } from './nearestLocality';
 import { getSearchIndex } from './searchIndex';
 
 /** Builds now what the first `/forecast` and `/cities` requests would otherwise wait for. */

@@ -1,4 +1,4 @@
-import type { Region } from './places';
+import type { Region } from './localities';
 import { toSearchKey } from './searchKey';
 
 /** Common names that differ from the country's English display name. */

@@ -97,7 +97,7 @@ test('a misspelling that names a suburb also finds the destination', () => {
   expect(searchLabels('Teneriffe')).toContain('Tenerife, Spain');
 });
 
-test('a result has the coordinates of its place', () => {
+test('a result has the coordinates of its locality', () => {
   expect(searchCities('cancun')[0]).toEqual({ label: 'Cancún, Mexico', lat: 21.17, lon: -86.85 });
 });
 

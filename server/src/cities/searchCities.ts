@@ -9,7 +9,7 @@ import {
   matchPrefixWithTypo,
   sortByScore,
 } from './matchName';
-import { isMajorPlace, type Place, toCity } from './places';
+import { isMajorLocality, type Locality, toCity } from './localities';
 import { isRegionQualifier } from './regionKeys';
 import { toSearchKey } from './searchKey';
 
@@ -32,16 +32,16 @@ function listSplits(queryKey: string): { head: string; tail: string }[] {
 }
 
 function filterByRegion(matches: Match[], qualifier: string): Match[] {
-  return matches.filter(({ entry }) => isRegionQualifier(entry.place.region, qualifier));
+  return matches.filter(({ entry }) => isRegionQualifier(entry.locality.region, qualifier));
 }
 
-function filterByNearbyPlace(matches: Match[], placeKey: string): Match[] {
+function filterByNearbyLocality(matches: Match[], localityKey: string): Match[] {
   if (matches.length === 0) return [];
-  const center = sortByScore(matchPrefix(placeKey))[0]?.entry.place;
+  const center = sortByScore(matchPrefix(localityKey))[0]?.entry.locality;
   if (!center) return [];
   return matches.filter(
-    ({ entry: { place } }) =>
-      distance(place.lon, place.lat, center.lon, center.lat) <= NEARBY_DISTANCE_KM,
+    ({ entry: { locality } }) =>
+      distance(locality.lon, locality.lat, center.lon, center.lat) <= NEARBY_DISTANCE_KM,
   );
 }
 
@@ -55,7 +55,7 @@ function matchNameInRegion(queryKey: string): Match[] {
 /** "oia santorini", "spain malaga", "barcalona spain" */
 function matchLooselyQualified(queryKey: string): Match[] {
   return listSplits(queryKey).flatMap(({ head, tail }) => [
-    ...filterByNearbyPlace(matchExactName(head), tail),
+    ...filterByNearbyLocality(matchExactName(head), tail),
     ...filterByRegion(matchExactName(tail), head),
     ...filterByRegion([...matchPrefixWithTypo(head), ...matchMajorNameWithTypo(head)], tail),
   ]);
@@ -88,24 +88,24 @@ function findLooseMatches(queryKey: string): Match[] {
 function findMatches(queryKey: string): Match[] {
   const matches = [...matchPrefix(queryKey), ...matchNameInRegion(queryKey)];
   if (matches.length === 0) return findLooseMatches(truncateWords(queryKey, MAX_LOOSE_WORD_COUNT));
-  if (matches.some(({ entry }) => isMajorPlace(entry.place))) return matches;
-  // A misspelling can be the name of a small place: Teneriffe is a suburb of Brisbane.
+  if (matches.some(({ entry }) => isMajorLocality(entry.locality))) return matches;
+  // A misspelling can be the name of a small locality: Teneriffe is a suburb of Brisbane.
   return [...matches, ...matchMajorNameWithTypo(queryKey)];
 }
 
-/** The places that a typed query can mean, best first. Fewer than two characters match nothing. */
+/** The localities that a typed query can mean, best first. Fewer than two characters match nothing. */
 export function searchCities(query: string): City[] {
   const queryKey = truncateWords(toSearchKey(query), MAX_WORD_COUNT);
   if (queryKey.length < 2) return [];
-  const listedPlaces = new Set<Place>();
+  const listedLocalities = new Set<Locality>();
   const citiesByLabel = new Map<string, City>();
   for (const { entry } of sortByScore(findMatches(queryKey))) {
     if (citiesByLabel.size === MAX_RESULT_COUNT) break;
-    const city = toCity(entry.place, entry.kind === 'region');
-    if (!listedPlaces.has(entry.place) && !citiesByLabel.has(city.label)) {
+    const city = toCity(entry.locality, entry.kind === 'region');
+    if (!listedLocalities.has(entry.locality) && !citiesByLabel.has(city.label)) {
       citiesByLabel.set(city.label, city);
     }
-    listedPlaces.add(entry.place);
+    listedLocalities.add(entry.locality);
   }
   return [...citiesByLabel.values()];
 }

@@ -1,14 +1,14 @@
-import { getPlaces, isMajorPlace, type Place } from './places';
+import { getLocalities, isMajorLocality, type Locality } from './localities';
 import { listCountryKeys, listTranslatedCountryKeys } from './regionKeys';
 import { toSearchKey } from './searchKey';
 
-/** How a key relates to its place: its name, another name, a later word, its region or country. */
+/** How a key relates to its locality: its name, another name, a later word, its region or country. */
 export type KeyKind = 'name' | 'alias' | 'word' | 'region' | 'country';
 
 export interface IndexEntry {
   key: string;
   kind: KeyKind;
-  place: Place;
+  locality: Locality;
 }
 
 const BUCKET_KEY_LENGTH = 2;
@@ -19,38 +19,39 @@ const CITIES_PER_AREA = 4;
 interface SearchIndex {
   /** By the first two characters of the key. */
   buckets: Map<string, IndexEntry[]>;
-  /** The names of the major places. */
+  /** The names of the major localities. */
   majorEntries: IndexEntry[];
 }
 
 let searchIndex: SearchIndex | undefined;
 
-function* listPlaceEntries(place: Place): Generator<IndexEntry> {
-  const nameKey = toSearchKey(place.name);
-  yield { key: nameKey, kind: 'name', place };
-  const aliasKind = place.kind === 'destination' ? 'name' : 'alias';
-  for (const key of place.aliasKeys) yield { key, kind: aliasKind, place };
-  if (place.population < MIN_POPULATION_FOR_WORD_KEYS) return;
+function* listLocalityEntries(locality: Locality): Generator<IndexEntry> {
+  const nameKey = toSearchKey(locality.name);
+  yield { key: nameKey, kind: 'name', locality };
+  const aliasKind = locality.kind === 'destination' ? 'name' : 'alias';
+  for (const key of locality.aliasKeys) yield { key, kind: aliasKind, locality };
+  if (locality.population < MIN_POPULATION_FOR_WORD_KEYS) return;
   for (const { index } of nameKey.matchAll(/ (?=\S{3})/g)) {
-    yield { key: nameKey.slice(index + 1), kind: 'word', place };
+    yield { key: nameKey.slice(index + 1), kind: 'word', locality };
   }
 }
 
-function* listAreaEntries(places: Place[]): Generator<IndexEntry> {
+function* listAreaEntries(localities: Locality[]): Generator<IndexEntry> {
   const cityCounts = new Map<unknown, number>();
   const isAmongLargest = (area: unknown) => {
     const cityCount = (cityCounts.get(area) ?? 0) + 1;
     cityCounts.set(area, cityCount);
     return cityCount <= CITIES_PER_AREA;
   };
-  const largestCities = places
-    .filter((place) => place.kind === 'city' && isAmongLargest(place.region))
+  const largestCities = localities
+    .filter((locality) => locality.kind === 'city' && isAmongLargest(locality.region))
     .sort((left, right) => right.population - left.population);
-  for (const place of largestCities) {
-    yield { key: toSearchKey(place.region.regionName), kind: 'region', place };
-    if (!isAmongLargest(place.region.countryCode)) continue;
-    for (const key of listCountryKeys(place.region)) yield { key, kind: 'country', place };
-    for (const key of listTranslatedCountryKeys(place.region)) yield { key, kind: 'alias', place };
+  for (const locality of largestCities) {
+    yield { key: toSearchKey(locality.region.regionName), kind: 'region', locality };
+    if (!isAmongLargest(locality.region.countryCode)) continue;
+    for (const key of listCountryKeys(locality.region)) yield { key, kind: 'country', locality };
+    for (const key of listTranslatedCountryKeys(locality.region))
+      yield { key, kind: 'alias', locality };
   }
 }
 
@@ -62,11 +63,12 @@ function buildSearchIndex(): SearchIndex {
     const bucket = buckets.get(bucketKey);
     if (bucket) bucket.push(entry);
     else buckets.set(bucketKey, [entry]);
-    if (entry.kind === 'name' && isMajorPlace(entry.place)) majorEntries.push(entry);
+    if (entry.kind === 'name' && isMajorLocality(entry.locality)) majorEntries.push(entry);
   };
-  const places = getPlaces();
-  for (const place of places) for (const entry of listPlaceEntries(place)) addEntry(entry);
-  for (const entry of listAreaEntries(places)) addEntry(entry);
+  const localities = getLocalities();
+  for (const locality of localities)
+    for (const entry of listLocalityEntries(locality)) addEntry(entry);
+  for (const entry of listAreaEntries(localities)) addEntry(entry);
   return { buckets, majorEntries };
 }
 

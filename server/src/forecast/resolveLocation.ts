@@ -2,8 +2,8 @@ import { find as findTimeZones, setCache } from 'geo-tz/all';
 import { LRUCache } from 'lru-cache';
 
 import type { City, Coordinates } from '../../../src/schemas/common';
-import { findNearbyPlaces } from '../cities/nearestPlace';
-import { toCity } from '../cities/places';
+import { findNearbyLocalities } from '../cities/nearestLocality';
+import { toCity } from '../cities/localities';
 
 export interface ForecastLocation extends Coordinates {
   timeZone: string;
@@ -41,13 +41,13 @@ export function resolveLocation({ lat, lon }: Coordinates): ForecastLocation {
   const timeZone = findTimeZone({ lat, lon });
   const isAtSea = timeZone.startsWith(OCEAN_ZONE_PREFIX);
   const maxDistanceKm = isAtSea ? MAX_LABEL_DISTANCE_KM : MAX_ELEVATION_DISTANCE_KM;
-  const places = findNearbyPlaces({ lat, lon }, maxDistanceKm);
-  const townDistanceKm = places?.nearest.distanceKm ?? Infinity;
+  const localities = findNearbyLocalities({ lat, lon }, maxDistanceKm);
+  const townDistanceKm = localities?.nearest.distanceKm ?? Infinity;
   const nearestCity =
-    places && townDistanceKm <= MAX_LABEL_DISTANCE_KM
-      ? toCity(places.bestKnown.place)
+    localities && townDistanceKm <= MAX_LABEL_DISTANCE_KM
+      ? toCity(localities.bestKnown.locality)
       : createRemoteArea({ lat, lon }, isAtSea);
-  const elevationM = isAtSea ? 0 : (places?.nearest.place.elevationM ?? null);
+  const elevationM = isAtSea ? 0 : (localities?.nearest.locality.elevationM ?? null);
   const isElevationUncertain = !isAtSea && townDistanceKm > MAX_CERTAIN_ELEVATION_DISTANCE_KM;
   return { lat, lon, timeZone, nearestCity, elevationM, isElevationUncertain };
 }

@@ -3,19 +3,19 @@ import { createRequire } from 'node:module';
 import { brotliDecompressSync } from 'node:zlib';
 
 import type { City } from '../../../src/schemas/common';
-import { CITY_LIST_PATH, type PlaceKind, type RegionRecord } from './cityListFormat';
+import { CITY_LIST_PATH, type LocalityKind, type RegionRecord } from './cityListFormat';
 
-export interface Region extends Omit<RegionRecord, 'places'> {
+export interface Region extends Omit<RegionRecord, 'localities'> {
   countryName: string;
 }
 
-export interface Place {
+export interface Locality {
   name: string;
   lat: number;
   lon: number;
   elevationM: number;
   population: number;
-  kind: PlaceKind;
+  kind: LocalityKind;
   hasNamesake: boolean;
   aliasKeys: string[];
   region: Region;
@@ -25,16 +25,16 @@ export interface Place {
 const COUNTRIES_WITH_STATES = ['US', 'CA', 'AU'];
 const MIN_MAJOR_POPULATION = 100_000;
 
-let places: Place[] | undefined;
+let localities: Locality[] | undefined;
 
-function readPlaces(): Place[] {
+function readLocalities(): Locality[] {
   // Resolved through the package name, so the path is the same from src/ and from dist/.
   const filePath = createRequire(import.meta.url).resolve(`sunpace-server/${CITY_LIST_PATH}`);
   const regions: RegionRecord[] = JSON.parse(
     brotliDecompressSync(readFileSync(filePath)).toString(),
   );
   const countryNames = new Intl.DisplayNames('en', { type: 'region' });
-  return regions.flatMap(({ places: records, ...codes }) => {
+  return regions.flatMap(({ localities: records, ...codes }) => {
     const countryName = countryNames.of(codes.countryCode)?.replace(' SAR China', '') ?? '';
     const region = { ...codes, countryName };
     return records.map(([name, lat, lon, elevationM, population, kind, hasNamesake, aliasKeys]) => {
@@ -43,19 +43,19 @@ function readPlaces(): Place[] {
   });
 }
 
-/** Every place, most populous first within each region. Read once per process, on first use. */
-export function getPlaces(): Place[] {
-  return (places ??= readPlaces());
+/** Every locality, most populous first within each region. Read once per process, on first use. */
+export function getLocalities(): Locality[] {
+  return (localities ??= readLocalities());
 }
 
 /** A large city, or a destination, which the list ranks as one. */
-export function isMajorPlace({ population }: Place): boolean {
+export function isMajorLocality({ population }: Locality): boolean {
   return population >= MIN_MAJOR_POPULATION;
 }
 
 /** The label names the region where that is customary or needed to tell namesakes apart. */
-export function toCity(place: Place, isRegionRequested = false): City {
-  const { name, lat, lon, hasNamesake, region } = place;
+export function toCity(locality: Locality, isRegionRequested = false): City {
+  const { name, lat, lon, hasNamesake, region } = locality;
   const showsRegion =
     isRegionRequested || hasNamesake || COUNTRIES_WITH_STATES.includes(region.countryCode);
   const labelParts = new Set([name, showsRegion ? region.regionName : '', region.countryName]);
