@@ -4,7 +4,7 @@ import { calculateMeanClearSkyShortwave } from '../../server/src/forecast/solarR
 import type { ModelRun } from '../../server/src/forecast/store/modelRun';
 import { DAY_MS, HOUR_MS } from '../../src/engine/time';
 
-/** Day 0 is today at each locality, in its solar time. Days in neither list are clear. */
+/** Day 0 is today at each grid point, in its solar time. Days in neither list are clear. */
 export interface SyntheticSky {
   cloudyDayOffsets: number[];
   overcastDayOffsets: number[];

@@ -30,7 +30,7 @@ function selectMessage(messages: Buffer[], field: GfsField, run: RunId, stepHour
   return message;
 }
 
-/** Replaces the occasional implausible value with NaN, in locality. */
+/** Replaces the occasional implausible value with NaN, in place. */
 function removeImplausibleValues(values: Float32Array, field: GfsField): void {
   const [minimum, maximum] = field.plausibleRange;
   let implausibleCount = 0;
