@@ -85,7 +85,7 @@ test('an expired token asks for sign-in and keeps unsynced records for it', asyn
     user: { id: phoneA.userId },
     token: null,
   });
-  expect(phoneA.sync.store.getState().unsyncedCount).toBe(1);
+  expect(phoneA.sync.getUnsyncedCount()).toBe(1);
 
   await phoneA.account.completeSignIn(await getServer().signIn({ email: phoneA.email }));
   await syncInOrder(phoneA, phoneB);
@@ -187,6 +187,16 @@ test('deleting the account erases its rows, records, local values, photos and al
   expect(rows).toEqual([]);
   expect([...getUserKeys(phone), ...secureStorage.entries, ...photoStore.photos]).toEqual([]);
   expect(notifier.getPendingNotifications()).toEqual([]);
+});
+
+test('deleting the account erases records that were not read since the launch', async () => {
+  const phone = await createSignedInPhone();
+  await phone.records.saveRecords({ sessionLog: [buildSessionLog()] });
+
+  await (await restartPhone(phone)).account.deleteAccount();
+
+  const keys = [...phone.services.storage.entries.keys()];
+  expect(keys.filter((key) => key.includes(phone.userId))).toEqual([]);
 });
 
 test('a sync in flight stores nothing after the account is deleted', async () => {

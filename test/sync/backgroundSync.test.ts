@@ -23,7 +23,7 @@ test('an edit is uploaded a second later', async () => {
   await phone.records.saveRecords({ sessionLog: [buildSessionLog()] });
   await phone.services.clock.advanceTime(SECOND_MS);
 
-  await waitUntil(() => phone.sync.store.getState().unsyncedCount === 0);
+  await waitUntil(() => phone.sync.getUnsyncedCount() === 0);
   expect((await phone.api.pullRecords(0)).records).toHaveLength(1);
 });
 
@@ -40,7 +40,7 @@ test('an offline edit is uploaded when the connection returns', async () => {
   phone.services.connectivity.setOnline(true);
 
   await waitUntil(() => phone.sync.store.getState().error === null);
-  expect(phone.sync.store.getState().unsyncedCount).toBe(0);
+  expect(phone.sync.getUnsyncedCount()).toBe(0);
 });
 
 test("another phone's edit arrives on return to the foreground", async () => {
@@ -121,10 +121,8 @@ test('a record that the server refuses stays unsynced and blocks no other', asyn
 
   await restartedPhone.sync.syncRecords();
 
-  expect(restartedPhone.sync.store.getState()).toMatchObject({
-    unsyncedCount: 1,
-    error: 'rejected',
-  });
+  expect(restartedPhone.sync.getUnsyncedCount()).toBe(1);
+  expect(restartedPhone.sync.store.getState().error).toBe('rejected');
   expect((await phone.api.pullRecords(0)).records).toMatchObject([{ type: 'sessionLog' }]);
 });
 

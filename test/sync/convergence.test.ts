@@ -94,7 +94,8 @@ test('three phones with skewed clocks and a faulty network end with equal, compl
     expectHistoryToMatchModel(newPhone, model);
     for (const phone of phones) {
       expect(getHistory(phone)).toEqual(getHistory(newPhone));
-      expect(phone.sync.store.getState()).toMatchObject({ unsyncedCount: 0, error: null });
+      expect(phone.sync.getUnsyncedCount()).toBe(0);
+      expect(phone.sync.store.getState().error).toBeNull();
     }
     const storedPhotoKeys = phones.flatMap(({ services }) => [
       ...services.photoStore.photos.keys(),

@@ -79,10 +79,8 @@ test(
 
     await phone.sync.syncRecords();
     await secondPhone.sync.syncRecords();
-    expect(phone.sync.store.getState()).toMatchObject({
-      unsyncedCount: 250,
-      error: 'needsConnection',
-    });
+    expect(phone.sync.getUnsyncedCount()).toBe(250);
+    expect(phone.sync.store.getState().error).toBe('needsConnection');
     expect(secondPhone.records.getRecords('sessionLog')).toEqual(sessionLogs.slice(0, 200));
 
     phone.services.apiBaseUrl = getServer().url;

@@ -2,17 +2,17 @@ import { formatDate } from '../../components/format/dateFormat';
 import { formatCount } from '../../components/format/quantityFormat';
 import { getLocalDate } from '../../engine/time';
 import type { EntitlementState } from '../../state/entitlement/createEntitlementManager';
-import type { SyncState } from '../../state/sync/createSync';
+import type { SyncStatus } from '../../state/sync/useSyncStatus';
 
 const SYNC_ERROR_TEXTS = {
   needsConnection: 'Needs connection. Sunpace syncs once you’re online.',
   server: 'Sunpace couldn’t reach your account. Tap to try again.',
   storage: 'This phone is out of space. Free some up, then tap to try again.',
   rejected: 'Your account refused some changes. They stay on this phone.',
-} satisfies Record<NonNullable<SyncState['error']>, string>;
+} satisfies Record<NonNullable<SyncStatus['error']>, string>;
 
 export function describeSync(
-  { isSyncing, unsyncedCount, lastSyncedAt, error }: SyncState,
+  { isSyncing, unsyncedCount, lastSyncedAt, error }: SyncStatus,
   formatInstant: (instant: string) => string,
 ) {
   const subtitle = lastSyncedAt ? `Last synced: ${formatInstant(lastSyncedAt)}` : 'Tap to sync now';

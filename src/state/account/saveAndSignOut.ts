@@ -5,6 +5,6 @@ import { getSessionRunner } from '../session/useSessionRunner';
 export async function saveAndSignOut(appState: AppState): Promise<void> {
   const runner = getSessionRunner(appState);
   if (runner.store.getState().view?.endReason === null) runner.recordAction('stop');
-  if (appState.sync.store.getState().unsyncedCount > 0) await appState.sync.syncRecords();
+  if (appState.sync.getUnsyncedCount() > 0) await appState.sync.syncRecords();
   await appState.account.signOut();
 }

@@ -10,7 +10,7 @@ test('a local value survives a restart and is never due for sync', async () => {
   const { records, sync } = await restartPhone(phone);
 
   expect(records.createLocalValue('stage', z.string()).getValue()).toBe('front');
-  expect(sync.store.getState().unsyncedCount).toBe(0);
+  expect(sync.getUnsyncedCount()).toBe(0);
 });
 
 test('a local value follows the signed-in user', async () => {

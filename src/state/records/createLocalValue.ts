@@ -1,11 +1,9 @@
 import type { z } from 'zod';
 
 import type { Unsubscribe } from '../../services/types';
-import { ignoreError } from '../createTaskQueue';
-import type { UserData } from './createUserData';
 import type { UserDataStore } from './createUserDataStore';
 import { decodeLocalValue, encodeLocalValue, type LocalValueMigrations } from './localValueFormat';
-import { quarantineLines } from './unreadableRecords';
+import { commitAfterRender, quarantineLines } from './unreadableRecords';
 
 /** A value of the current user that stays on this phone and is erased with the account. */
 export interface LocalValue<Value> {
@@ -14,13 +12,6 @@ export interface LocalValue<Value> {
   /** Applies at once and resolves when the value is on disk. Null removes it. */
   setValue: (value: Value | null) => Promise<void>;
   subscribe: (listener: () => void) => Unsubscribe;
-}
-
-/** Waits for a microtask, because a value is read during a render, which must not notify. */
-async function quarantineValue(userData: UserData, text: string): Promise<void> {
-  await Promise.resolve();
-  quarantineLines(userData, [text]);
-  await userData.commitChanges().catch(ignoreError);
 }
 
 /** `name` is part of a storage key and holds no slash. */
@@ -39,7 +30,10 @@ export function createLocalValue<Value>(
     if (text !== cachedText) {
       cachedText = text;
       cachedValue = text ? decodeLocalValue(text, schema, migrations) : null;
-      if (text && cachedValue === null) void quarantineValue(userData, text);
+      if (text && cachedValue === null) {
+        quarantineLines(userData, [text]);
+        void commitAfterRender(userData);
+      }
     }
     return cachedValue;
   }

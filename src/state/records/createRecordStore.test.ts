@@ -14,6 +14,28 @@ test('records come back after a restart in creation order', async () => {
   expect((await restartPhone(phone)).records.getRecords('sessionLog')).toEqual(sessionLogs);
 });
 
+test('a record saved before its type was read keeps the stored records of that type', async () => {
+  const phone = await createPhone();
+  const sessionLogs = [buildSessionLog(), buildSessionLog()];
+  await phone.records.saveRecords({ sessionLog: [sessionLogs[0]] });
+
+  await (await restartPhone(phone)).records.saveRecords({ sessionLog: [sessionLogs[1]] });
+
+  expect((await restartPhone(phone)).records.getRecords('sessionLog')).toEqual(sessionLogs);
+});
+
+test('the records of a type are not parsed until that type is read', async () => {
+  const phone = await createPhone({ signIn: buildSignIn() });
+  const { id } = phone.account.store.getState().user!;
+  phone.services.storage.entries.set(`user/${id}/records/sessionLog/0`, 'damaged');
+  const { records } = await restartPhone(phone);
+
+  records.getRecords('settings');
+  expect(records.getUnreadableCount()).toBe(0);
+  records.getRecords('sessionLog');
+  expect(records.getUnreadableCount()).toBe(1);
+});
+
 test('an array is replaced only when a record of its type changes', async () => {
   const { records } = await createPhone();
   const plan = buildPlan();
@@ -75,7 +97,9 @@ test.each([
     const lines = entries.get(PAGE_KEY)!.split('\n');
     entries.set(PAGE_KEY, lines.with(1, corruptLine(lines[1])).join('\n'));
 
-    await (await restartPhone(phone)).writeQueue.flushWrites();
+    const restartedPhone = await restartPhone(phone);
+    restartedPhone.records.getRecords('sessionLog');
+    await expect.poll(() => entries.get('guest/local/unreadableCount')).toBe('1');
     const { records } = await restartPhone(phone);
 
     expect(records.getRecords('sessionLog')).toEqual([sessionLogs[0], sessionLogs[2]]);

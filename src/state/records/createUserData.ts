@@ -25,13 +25,23 @@ export function createUserData(
 ) {
   const keyPrefix = getKeyPrefix(userId);
   const tables = new Map<string, RecordTable>();
+  /** By type, the function that fills a table from storage when it is first read. */
+  const pendingLoaders = new Map<string, () => void>();
   const localTexts = new Map<string, string>();
   const changedPages = new Map<string, () => string>();
 
   function getTable(type: string): RecordTable {
     const table = tables.get(type) ?? createRecordTable();
     tables.set(type, table);
+    const loadTable = pendingLoaders.get(type);
+    pendingLoaders.delete(type);
+    loadTable?.();
     return table;
+  }
+
+  function loadAllTables(): RecordTable[] {
+    for (const type of [...pendingLoaders.keys()]) getTable(type);
+    return [...tables.values()];
   }
 
   function markPageChanged(type: string, pageIndex: number) {
@@ -50,6 +60,7 @@ export function createUserData(
     userId,
     /** The JSON of each local value, by name. */
     localTexts,
+    pendingLoaders,
     getTable,
     markPageChanged,
     setLocalValue,
@@ -59,9 +70,9 @@ export function createUserData(
     getValues: <Type extends RecordType>(type: Type) =>
       getTable(type).getValues() as RecordValue<Type>[],
     getUnsyncedEntries: () =>
-      [...tables.values()].flatMap((table) => [...table.unsyncedEntries.values()]),
+      loadAllTables().flatMap((table) => [...table.unsyncedEntries.values()]),
     getUnsyncedCount: () =>
-      [...tables.values()].reduce((count, table) => count + table.unsyncedEntries.size, 0),
+      loadAllTables().reduce((count, table) => count + table.unsyncedEntries.size, 0),
 
     /** Also deletes a photo that the record no longer refers to, whichever phone made the change. */
     setEntry(entry: RecordEntry) {
@@ -86,6 +97,7 @@ export function createUserData(
 
     /** Removes every record and local value from memory and queues their removal from disk. */
     clearData() {
+      loadAllTables();
       for (const [type, table] of tables) {
         for (const pageIndex of table.getPageIndexes()) markPageChanged(type, pageIndex);
       }

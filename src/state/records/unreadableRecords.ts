@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { ignoreError } from '../createTaskQueue';
 import type { UserData } from './createUserData';
 
 const LINES_NAME = 'unreadableLines';
@@ -28,4 +29,10 @@ export function quarantineLines(userData: UserData, lines: string[]): void {
   const addedCount = allLines.length - knownLines.length;
   userData.setLocalValue(LINES_NAME, allLines);
   userData.setLocalValue(COUNT_NAME, getUnreadableCount(userData) + addedCount);
+}
+
+/** Waits for a microtask, because stored text is parsed during a render, which must not notify. */
+export async function commitAfterRender(userData: UserData): Promise<void> {
+  await Promise.resolve();
+  await userData.commitChanges().catch(ignoreError);
 }

@@ -20,8 +20,6 @@ const EDIT_DELAY_MS = SECOND_MS;
 
 export interface SyncState {
   isSyncing: boolean;
-  /** Records whose latest edit the account does not hold. 0 for a signed-out visitor. */
-  unsyncedCount: number;
   lastSyncedAt: string | null;
   /** "rejected": the server refused some records and stored the rest. */
   error: 'needsConnection' | 'server' | 'storage' | 'rejected' | null;
@@ -48,14 +46,19 @@ export function createSync({ services, api, account, userDataStore }: SyncDepend
   let queuedRun: Promise<void> | null = null;
   let isStarted = false;
 
-  function getProgress() {
+  /** Records whose latest edit the account does not hold. 0 for a signed-out visitor. */
+  function getUnsyncedCount(): number {
     const userData = userDataStore.getCurrentData();
-    const unsyncedCount = userData.userId === null ? 0 : userData.getUnsyncedCount();
-    return { unsyncedCount, lastSyncedAt: getSyncProgress(userData).lastSyncedAt };
+    return userData.userId === null ? 0 : userData.getUnsyncedCount();
   }
 
-  const store = createStore<SyncState>(() => ({ isSyncing: false, error: null, ...getProgress() }));
-  userDataStore.subscribe(() => store.setState(getProgress()));
+  const getLastSyncedAt = () => getSyncProgress(userDataStore.getCurrentData()).lastSyncedAt;
+  const store = createStore<SyncState>(() => ({
+    isSyncing: false,
+    lastSyncedAt: getLastSyncedAt(),
+    error: null,
+  }));
+  userDataStore.subscribe(() => store.setState({ lastSyncedAt: getLastSyncedAt() }));
   account.store.subscribe(() => store.setState({ error: null }));
 
   async function runSync() {
@@ -98,8 +101,11 @@ export function createSync({ services, api, account, userDataStore }: SyncDepend
   /** Syncs now, after edits, on sign-in, on return to the foreground and on reconnection. */
   function start(): Unsubscribe {
     let cancelEditTimer: CancelTimer | null = null;
-    const stopWatchingEdits = store.subscribe((state, previousState) => {
-      const hasNewEdit = state.unsyncedCount > previousState.unsyncedCount;
+    let unsyncedCount = getUnsyncedCount();
+    const stopWatchingEdits = userDataStore.subscribe(() => {
+      const previousCount = unsyncedCount;
+      unsyncedCount = getUnsyncedCount();
+      const hasNewEdit = unsyncedCount > previousCount;
       if (!hasNewEdit || cancelEditTimer || retryTimer.isRetrying()) return;
       cancelEditTimer = clock.scheduleCallback(clock.getTime() + EDIT_DELAY_MS, () => {
         cancelEditTimer = null;
@@ -120,5 +126,5 @@ export function createSync({ services, api, account, userDataStore }: SyncDepend
     ]);
   }
 
-  return { store, syncRecords, start };
+  return { store, getUnsyncedCount, syncRecords, start };
 }
