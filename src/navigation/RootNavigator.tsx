@@ -1,13 +1,13 @@
 import { Stack } from 'expo-router';
-import { useReducedMotion } from 'react-native-reanimated';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ToastProvider } from '../components/toast/ToastProvider';
+import { useIsMotionReduced } from '../components/ui/reducedMotion';
 import { RecoveryScreen } from '../screens/recovery/RecoveryScreen';
 import { useDevicePreferences } from '../state/preferences/useDevicePreferences';
-import { AppThemeProvider } from './AppThemeProvider';
-import { BadgeHost } from './BadgeHost';
-import { PlanHost } from './PlanHost';
-import { SessionHost } from './SessionHost';
+import { BackgroundTasks } from './BackgroundTasks';
+import { useFinishLaunch } from './LaunchSequence';
+import { NavigationThemeProvider } from './NavigationThemeProvider';
 
 const SHEET_ROUTES = [
   'city-search',
@@ -30,31 +30,32 @@ const PUSHED_ROUTES = [
 
 export function RootNavigator() {
   const { hasCompletedOnboarding } = useDevicePreferences();
-  const animation = useReducedMotion() ? 'none' : 'default';
+  const animation = useIsMotionReduced() ? 'none' : 'default';
+  useFinishLaunch();
   return (
-    <AppThemeProvider>
-      <ToastProvider>
-        <Stack
-          screenOptions={{ headerShown: false, animation }}
-          unstable_screenErrorBoundary={RecoveryScreen}
-        >
-          <Stack.Protected guard={hasCompletedOnboarding}>
-            <Stack.Screen name="(tabs)" />
-            {PUSHED_ROUTES.map((name) => (
-              <Stack.Screen key={name} name={name} />
-            ))}
-            {SHEET_ROUTES.map((name) => (
-              <Stack.Screen key={name} name={name} options={{ presentation: 'modal' }} />
-            ))}
-          </Stack.Protected>
-          <Stack.Protected guard={!hasCompletedOnboarding}>
-            <Stack.Screen name="(auth)/onboarding" />
-          </Stack.Protected>
-        </Stack>
-        <SessionHost />
-        <PlanHost />
-        <BadgeHost />
-      </ToastProvider>
-    </AppThemeProvider>
+    <GestureHandlerRootView>
+      <NavigationThemeProvider>
+        <ToastProvider>
+          <Stack
+            screenOptions={{ headerShown: false, animation }}
+            unstable_screenErrorBoundary={RecoveryScreen}
+          >
+            <Stack.Protected guard={hasCompletedOnboarding}>
+              <Stack.Screen name="(tabs)" />
+              {PUSHED_ROUTES.map((name) => (
+                <Stack.Screen key={name} name={name} />
+              ))}
+              {SHEET_ROUTES.map((name) => (
+                <Stack.Screen key={name} name={name} options={{ presentation: 'modal' }} />
+              ))}
+            </Stack.Protected>
+            <Stack.Protected guard={!hasCompletedOnboarding}>
+              <Stack.Screen name="(auth)/onboarding" />
+            </Stack.Protected>
+          </Stack>
+          <BackgroundTasks />
+        </ToastProvider>
+      </NavigationThemeProvider>
+    </GestureHandlerRootView>
   );
 }

@@ -47,7 +47,7 @@ function launchApp({ services: phoneServices }: TestPhone, route: string) {
     },
   };
 
-  const { unmount } = render(
+  const { queryAllByRole, unmount } = render(
     <AppProviders services={services}>
       <ExpoRoot context={routeModules} location={route} />
       <AppStateProbe
@@ -56,6 +56,9 @@ function launchApp({ services: phoneServices }: TestPhone, route: string) {
     </AppProviders>,
   );
   return Object.assign(instance, {
+    /** The launch ends in the navigator, or in the failure screen with its button. */
+    isLaunching: () =>
+      !instance.isTerminated && !instance.appState && queryAllByRole('button').length === 0,
     terminate() {
       if (!instance.isTerminated) unmount();
       instance.isTerminated = true;
@@ -74,12 +77,13 @@ export async function renderApp({ route = '/', ...options }: RenderAppOptions = 
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 
   async function waitForIdle() {
-    let requestCount;
+    let requestCount, wasLaunching;
     do {
+      wasLaunching = app.isLaunching();
       requestCount = apiMonitor.requests.length;
       await new Promise((resolve) => setTimeout(resolve, IDLE_TIME_MS));
       await phone.waitForWork();
-    } while (apiMonitor.requests.length > requestCount);
+    } while (wasLaunching || apiMonitor.requests.length > requestCount);
   }
 
   /** Wraps `action` so that it resolves when the app has reacted to it. */

@@ -71,9 +71,11 @@ export async function openPreview(
   /** Loads `url`, or the current page again, and waits until the app is idle. */
   async function loadPage(url = page.url()) {
     const pageError = new Promise<never>((_, reject) => page.once('pageerror', reject));
+    // Every screen has a control, except the launch screen.
+    const firstControl = page.locator('[role=button], [role=tab]').first();
     const launched = page
       .goto(url, { timeout: LAUNCH_TIMEOUT_MS })
-      .then(() => page.waitForFunction('globalThis.sunpaceDev', null, { timeout: 60_000 }));
+      .then(() => firstControl.waitFor({ state: 'attached', timeout: 60_000 }));
     await Promise.race([launched, pageError]);
     await controls.waitForIdle();
   }

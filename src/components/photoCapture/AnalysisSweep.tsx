@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
-  useReducedMotion,
   useSharedValue,
   withRepeat,
   withTiming,
@@ -13,6 +12,7 @@ import { SPACING } from '../../constants/metrics';
 import { SWEEP_GRADIENT } from '../../constants/photoColors';
 import { AppText } from '../ui/AppText';
 import { FlexColumn } from '../ui/Flex';
+import { useIsMotionReduced } from '../ui/reducedMotion';
 import { FaceOvalOverlay } from './FaceOvalOverlay';
 import { PhotoFrame } from './PhotoFrame';
 
@@ -26,7 +26,7 @@ interface AnalysisSweepProps {
 
 /** The photo under a moving band of light, as the content of a `ScreenFrame`. */
 export function AnalysisSweep({ photoUri, title = 'Reading your skin' }: AnalysisSweepProps) {
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   return (
     <>
       <PhotoFrame accessible role="progressbar" accessibilityLabel="Analysing your photo">

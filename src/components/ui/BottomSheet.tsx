@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/metrics';
 import { AppText } from './AppText';
 import { useOpenSheetRegistration } from './openSheets';
+import { useIsMotionReduced } from './reducedMotion';
 import { useThemeTokens } from './useThemeTokens';
 
 interface BottomSheetProps {
@@ -24,7 +24,7 @@ export function BottomSheet({ title, onDismiss, children }: BottomSheetProps) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={useReducedMotion() ? 'none' : 'fade'}
+      animationType={useIsMotionReduced() ? 'none' : 'fade'}
       onRequestClose={onDismiss}
     >
       <View style={[styles.fill, { backgroundColor: colors.scrim }]}>

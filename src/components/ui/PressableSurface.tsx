@@ -1,14 +1,10 @@
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { DURATIONS_MS, MIN_TOUCH_SIZE, PRESS_SCALE } from '../../constants/metrics';
 import { useServices } from '../../state/AppStateContext';
+import { useIsMotionReduced } from './reducedMotion';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -25,7 +21,7 @@ export interface PressableSurfaceProps extends Omit<PressableProps, 'style' | 'o
 /** The base of every control: a 44-point target that dims, scales and taps back when pressed. */
 export function PressableSurface({ onPress, style, disabled, ...props }: PressableSurfaceProps) {
   const { cuePlayer } = useServices();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const pressProgress = useSharedValue(0);
   const restingOpacity = disabled ? DISABLED_OPACITY : 1;
   const pressedScale = isMotionReduced ? 1 : PRESS_SCALE;

@@ -1,22 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { Modal } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { AccessibilityInfo, Modal } from 'react-native';
 
 import { openSkinCamera, pressButton } from '../../../test/helpers/accessActions';
 import { renderApp } from '../../../test/helpers/renderApp';
-
-// Reanimated reads the system setting once, when it loads.
-jest.mock('react-native-reanimated', () => ({
-  __esModule: true,
-  ...jest.requireActual('react-native-reanimated'),
-  useReducedMotion: jest.fn(),
-}));
 
 describe.each([
   { isReduced: false, haptics: ['press'], sheetAnimation: 'fade', sweepCount: 1 },
   { isReduced: true, haptics: [], sheetAnimation: 'none', sweepCount: 0 },
 ])('with reduced motion $isReduced', ({ isReduced, haptics, sheetAnimation, sweepCount }) => {
-  beforeEach(() => jest.mocked(useReducedMotion).mockReturnValue(isReduced));
+  beforeEach(() => {
+    jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(isReduced);
+  });
 
   test(`a press plays ${haptics.length} haptics`, async () => {
     const app = await renderApp({ route: '/passport' });
@@ -48,4 +42,18 @@ describe.each([
 
     expect(screen.queryAllByTestId('sweep-band')).toHaveLength(sweepCount);
   });
+});
+
+test('reduced motion applies when it is switched on after the launch', async () => {
+  jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(false);
+  const app = await renderApp({ route: '/passport' });
+  const [, listener] = jest
+    .mocked(AccessibilityInfo.addEventListener)
+    .mock.calls.findLast(([eventName]) => eventName === 'reduceMotionChanged');
+
+  listener(true);
+  await app.waitForIdle();
+  await pressButton(/^First Plan/);
+
+  expect(app.services.cuePlayer.haptics).toEqual([]);
 });

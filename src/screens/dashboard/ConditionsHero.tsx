@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { formatDate } from '../../components/format/dateFormat';
@@ -12,13 +13,14 @@ import type { CurrentConditions } from '../../engine/outlook/currentConditions';
 import { roundHalfUp } from '../../engine/rounding';
 import { getLocalDateAt, type UvCurve } from '../../engine/uvCurve';
 import type { Forecast } from '../../schemas/forecast';
-import { LocationButton } from './LocationButton';
 import { VerdictPanel } from './VerdictPanel';
 
 /** Below this width, two digits at full size leave no room for the temperature. */
 const MIN_WIDE_NUMERAL_WIDTH = 375;
 
 interface ConditionsHeroProps {
+  /** A `LocationButton`, or at launch a `LocationChip`. */
+  location: ReactNode;
   forecast: Forecast;
   curve: UvCurve;
   conditions: CurrentConditions;
@@ -34,7 +36,8 @@ function describeDataSource(forecast: Forecast, conditions: CurrentConditions): 
   return isCloudy ? `${sourceName}: UV ${clearSkyUv} if the cloud clears` : sourceName;
 }
 
-export function ConditionsHero({ forecast, curve, conditions, isOffline }: ConditionsHeroProps) {
+export function ConditionsHero(props: ConditionsHeroProps) {
+  const { location, forecast, curve, conditions, isOffline } = props;
   const { formatTemperature, formatTimeAt } = useFormatter();
   const uv = roundHalfUp(conditions.uv);
   const isNumeralReduced = useWindowDimensions().width < MIN_WIDE_NUMERAL_WIDTH && uv >= 10;
@@ -47,7 +50,7 @@ export function ConditionsHero({ forecast, curve, conditions, isOffline }: Condi
 
   return (
     <HeroHeader tint={conditions.daylightEndMs === null ? 'night' : conditions.band}>
-      <LocationButton deviceLabel={forecast.label} />
+      {location}
       <FlexRow
         wrap
         justify="space-between"

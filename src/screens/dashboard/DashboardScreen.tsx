@@ -13,6 +13,7 @@ import { ConditionsHero } from './ConditionsHero';
 import { DashboardPlaceholder } from './DashboardPlaceholder';
 import { DaylightCard } from './DaylightCard';
 import { HourlyUvCard } from './HourlyUvCard';
+import { LocationButton } from './LocationButton';
 import { NextDaysCard } from './NextDaysCard';
 import { SkinSection } from './SkinSection';
 import { SkinWarnings } from './SkinWarnings';
@@ -43,6 +44,7 @@ export function DashboardScreen() {
     <ScreenFrame
       hero={
         <ConditionsHero
+          location={<LocationButton deviceLabel={forecast.label} />}
           forecast={forecast}
           curve={curve}
           conditions={conditions}

@@ -1,11 +1,11 @@
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionButton } from '../../components/ui/ActionButton';
 import { AppText } from '../../components/ui/AppText';
 import { FlexColumn, FlexRow } from '../../components/ui/Flex';
+import { useIsMotionReduced } from '../../components/ui/reducedMotion';
 import { useAndroidBackHandler } from '../../components/ui/useAndroidBackHandler';
 import { useThemeTokens } from '../../components/ui/useThemeTokens';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/metrics';
@@ -28,7 +28,7 @@ export function OnboardingPager(props: OnboardingPagerProps) {
   const { colors } = useThemeTokens();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const pagerRef = useRef<ScrollView>(null);
   const isLastPage = pageIndex === LAST_PAGE_INDEX;
 

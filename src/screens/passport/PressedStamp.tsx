@@ -2,13 +2,13 @@ import { useEffect } from 'react';
 import Animated, {
   Easing,
   useAnimatedStyle,
-  useReducedMotion,
   useSharedValue,
   withDelay,
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
 
+import { useIsMotionReduced } from '../../components/ui/reducedMotion';
 import { DURATIONS_MS } from '../../constants/metrics';
 import type { BadgeUnlock } from '../../schemas/badge';
 import { useServices } from '../../state/AppStateContext';
@@ -27,7 +27,7 @@ interface PressedStampProps {
 /** A stamp that comes down onto the page with a haptic. With reduced motion it is there at once. */
 export function PressedStamp({ unlock, index, size }: PressedStampProps) {
   const { clock, cuePlayer } = useServices();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const scale = useSharedValue(isMotionReduced ? 1 : RAISED_SCALE);
 
   useEffect(() => {

@@ -1,10 +1,10 @@
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionButton } from '../../components/ui/ActionButton';
 import { AppText } from '../../components/ui/AppText';
 import { FlexColumn, FlexRow } from '../../components/ui/Flex';
+import { useIsMotionReduced } from '../../components/ui/reducedMotion';
 import { useThemeTokens } from '../../components/ui/useThemeTokens';
 import { RADII, SPACING } from '../../constants/metrics';
 import type { BadgeUnlock } from '../../schemas/badge';
@@ -28,7 +28,7 @@ export function UnlockDialog({ unlocks, onOpenPassport, onDismiss }: UnlockDialo
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={useReducedMotion() ? 'none' : 'fade'}
+      animationType={useIsMotionReduced() ? 'none' : 'fade'}
       onRequestClose={onDismiss}
     >
       <View

@@ -1,21 +1,15 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
-import { useStore } from 'zustand';
 
 import { MINUTE_MS } from '../../engine/time';
-import { createUvCurve, type UvCurve } from '../../engine/uvCurve';
 import type { Coordinates } from '../../schemas/common';
-import type { Forecast } from '../../schemas/forecast';
 import { useAppState } from '../AppStateContext';
 import { useCurrentTime } from '../useCurrentTime';
 import { useIsOnline } from '../useIsOnline';
+import { type CachedForecast, useCachedForecast } from './useCachedForecast';
 
 const REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
 
-export interface ForecastState {
-  /** The latest forecast on this phone near the coordinates. It can be old: check `fetchedAt`. */
-  forecast: Forecast | null;
-  curve: UvCurve | null;
+export interface ForecastState extends CachedForecast {
   error: Error | null;
   /** True without a connection or after a failed refresh. */
   isOffline: boolean;
@@ -26,6 +20,7 @@ export interface ForecastState {
 /** Serves the cached forecast at once, and refreshes it every 15 minutes while it is in use. */
 export function useForecast(coordinates: Coordinates | null): ForecastState {
   const { api, forecastCache } = useAppState();
+  const cachedForecast = useCachedForecast(coordinates);
   const isOnline = useIsOnline();
   const intervalIndex = Math.floor(useCurrentTime(REFRESH_INTERVAL_MS) / REFRESH_INTERVAL_MS);
 
@@ -43,14 +38,8 @@ export function useForecast(coordinates: Coordinates | null): ForecastState {
     staleTime: () => (coordinates && forecastCache.findForecast(coordinates) ? Infinity : 0),
   });
 
-  const forecast = useStore(
-    forecastCache.store,
-    () => coordinates && forecastCache.findForecast(coordinates),
-  );
-  const curve = useMemo(() => forecast && createUvCurve(forecast.hours), [forecast]);
   return {
-    forecast,
-    curve,
+    ...cachedForecast,
     error,
     isOffline: !isOnline || error !== null,
     isFetching,

@@ -2,7 +2,7 @@ import type { Coordinates } from '../../schemas/common';
 import { useAppState } from '../AppStateContext';
 import type { LocationStatus } from '../location/loadDeviceLocation';
 import { useDeviceLocation } from '../location/useDeviceLocation';
-import { useSettings } from '../settings/useSettings';
+import { useLocalCoordinates } from '../location/useLocalCoordinates';
 import { type ForecastState, useForecast } from './useForecast';
 
 export interface LocalForecast extends ForecastState {
@@ -14,9 +14,8 @@ export interface LocalForecast extends ForecastState {
 /** The forecast that the Dashboard shows. */
 export function useLocalForecast(): LocalForecast {
   const { deviceLocation } = useAppState();
-  const { manualLocation } = useSettings();
-  const { coordinates: deviceCoordinates, status } = useDeviceLocation();
-  const coordinates = manualLocation ?? deviceCoordinates;
+  const { status } = useDeviceLocation();
+  const coordinates = useLocalCoordinates();
   const forecastState = useForecast(coordinates);
   return {
     ...forecastState,
