@@ -9,6 +9,11 @@ export const scenarios: Scenario[] = [
   { name: 'settings-subscriber', route, options },
   { name: 'settings-signed-out', route, options: { permissions: { notifications: 'denied' } } },
   {
+    name: 'settings-inexact-alarms',
+    route,
+    options: { entitlement: 'trial', areExactAlarmsAllowed: false },
+  },
+  {
     name: 'settings-offline',
     route,
     options: { ...options, entitlement: 'expired', isOffline: true },
@@ -31,6 +36,7 @@ export const scenarios: Scenario[] = [
   { name: 'settings-photos', route: '/stored-photos', options },
   { name: 'settings-photos-empty', route: '/stored-photos' },
   { name: 'settings-plans', route: '/stored-plans', options },
+  { name: 'settings-plans-empty', route: '/stored-plans' },
   {
     name: 'settings-expired-sign-in',
     route,

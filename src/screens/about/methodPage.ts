@@ -27,11 +27,14 @@ export const METHOD_PAGE: AboutPage = {
           term: 'Time to burn',
           detail: 'The minutes until bare skin of your type reaches that dose.',
         },
-        { term: 'Vitamin D time', detail: 'The minutes to 40% of it. This is a rough guide only.' },
+        {
+          term: 'Vitamin D time',
+          detail: 'The minutes to 40% of that dose. This is a rough guide only.',
+        },
         {
           term: 'Daily limit',
           detail:
-            '80% of it, over all your sessions and logged time. Sunscreen halves the count for the day’s first session, whatever its SPF, because most people apply far too little.',
+            '80% of that dose, over all your sessions and logged time. Sunscreen halves the count for the day’s first session, whatever its SPF, because most people apply far too little.',
         },
       ],
     },

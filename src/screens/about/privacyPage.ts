@@ -34,7 +34,7 @@ export const PRIVACY_PAGE: AboutPage = {
         {
           term: 'Your history',
           detail:
-            'Skin profiles, plans, check-in scores, burn reports, sessions, logged sun time, badges and settings.',
+            'Skin profiles, plans, check-in scores, burn reports, sessions, logged sun time, stamps and settings.',
         },
         {
           term: 'Your subscription',
@@ -51,7 +51,9 @@ export const PRIVACY_PAGE: AboutPage = {
     },
     {
       title: 'Your choices',
-      paragraphs: ['These are in Settings, and none of them needs a subscription.'],
+      paragraphs: [
+        'None of these needs a subscription. You delete a session in the Tracker, and do the rest in Settings.',
+      ],
       entries: [
         { term: 'Export', detail: 'Get all your records as one file, without photos.' },
         {

@@ -28,6 +28,7 @@ test('shows the address and when the history was synced', async () => {
 test('an expired sign-in asks to sign in again', async () => {
   await renderApp({ ...OPTIONS, apiFaults: { '/sync': { status: 401, code: 'unauthorized' } } });
   expect(await screen.findByRole('button', { name: /^Sign in again/ })).toBeOnTheScreen();
+  expect(screen.queryByText('Signed in')).not.toBeOnTheScreen();
 });
 
 test('sign-out warns about unsynced changes', async () => {

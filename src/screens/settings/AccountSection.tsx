@@ -20,7 +20,11 @@ export function AccountSection() {
     <SectionBlock title="Account">
       <ListGroup>
         {user ? (
-          <ListRow icon="person-outline" title="Signed in" subtitle={user.email ?? 'With Apple'} />
+          <ListRow
+            icon="person-outline"
+            title={isTokenExpired ? 'Your account' : 'Signed in'}
+            subtitle={user.email ?? 'With Apple'}
+          />
         ) : (
           <ListRow
             icon="person-outline"

@@ -53,7 +53,7 @@ function PlanRow({ plan, isActive }: { plan: Plan; isActive: boolean }) {
       icon="calendar-outline"
       tone={isActive ? 'success' : 'accent'}
       title={title}
-      subtitle={`From ${dateText}${isActive ? ' · Active' : ''}`}
+      subtitle={isActive ? `Active, from ${dateText}` : `From ${dateText}`}
       trailing={
         <DeleteButton
           noun="Plan"

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useController, useForm } from 'react-hook-form';
 
 import { ActionButton } from '../../components/ui/ActionButton';
+import { AppText } from '../../components/ui/AppText';
 import { SurfaceCard } from '../../components/ui/SurfaceCard';
 import { TextField } from '../../components/ui/TextField';
 import { codeRequestSchema } from '../../schemas/auth';
@@ -35,7 +36,6 @@ export function EmailStep({ initialEmail, onCodeSent, onSignedIn }: EmailStepPro
     if (!isBusy) void submitForm();
   }
 
-  const requestMessage = codeRequest.error ? describeSignInError(codeRequest.error) : undefined;
   return (
     <SurfaceCard>
       <TextField
@@ -49,12 +49,17 @@ export function EmailStep({ initialEmail, onCodeSent, onSignedIn }: EmailStepPro
         returnKeyType="send"
         value={field.value}
         errorMessage={
-          fieldState.invalid ? 'Enter an email address, like you@example.com.' : requestMessage
+          fieldState.invalid ? 'Enter an email address, like you@example.com.' : undefined
         }
         onChangeText={field.onChange}
         onBlur={field.onBlur}
         onSubmitEditing={requestCode}
       />
+      {codeRequest.error && !fieldState.invalid && (
+        <AppText role="alert" variant="caption" color="danger">
+          {describeSignInError(codeRequest.error)}
+        </AppText>
+      )}
       <ActionButton label="Send code" isBusy={isBusy} onPress={requestCode} />
       <AppleSignInSection onSignedIn={onSignedIn} />
     </SurfaceCard>
