@@ -13,6 +13,29 @@ export const scenarios: Scenario[] = [
       hasForecastRun: true,
     },
   },
+  {
+    name: 'dashboard-cloudy',
+    route: '/',
+    options: {
+      location: 'cancun',
+      now: '2027-01-19T17:50:00Z',
+      entitlement: 'none',
+      history: {},
+      hasForecastRun: true,
+    },
+    // The synthetic run's second day is cloudy.
+    prepare: (_page, controls) => controls.advanceTime(24 * HOUR_MS),
+  },
+  {
+    name: 'dashboard-shade-advice',
+    route: '/',
+    options: {
+      location: 'sydney',
+      now: '2027-03-10T02:00:00Z',
+      entitlement: 'none',
+      history: { skinType: 1 },
+    },
+  },
   { name: 'dashboard-free', route: '/', options: { now: '2027-06-15T11:30:00Z' } },
   {
     name: 'dashboard-caution',
@@ -48,6 +71,11 @@ export const scenarios: Scenario[] = [
     },
   },
   { name: 'dashboard-loading', route: '/', options: { apiFaults: { '/forecast': 'noResponse' } } },
+  {
+    name: 'dashboard-error',
+    route: '/',
+    options: { apiFaults: { '/forecast': { status: 500, code: 'internal_error' } } },
+  },
   { name: 'dashboard-offline', route: '/', options: { isOffline: true } },
   { name: 'dashboard-denied', route: '/', options: { location: 'denied' } },
   { name: 'dashboard-unknown-link', route: '/unknown' },

@@ -88,7 +88,7 @@ function CityResults({ query, onSelect }: { query: string; onSelect: (city: City
       <NoticeBanner
         icon="map-outline"
         title="No place by that name"
-        message="Check the spelling or try the nearest town. UV barely changes over a few miles."
+        message="Check the spelling or try the nearest town. UV barely changes over a few kilometres."
       />
     );
   }

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/ui/AppText';
 import { FlexColumn, FlexRow } from '../../components/ui/Flex';
+import { SPACING } from '../../constants/metrics';
 
 interface ChartLegendRowProps {
   color: string;
@@ -16,7 +17,7 @@ export function ChartLegendRow({ color, isDashed = false, label, values }: Chart
     : { backgroundColor: color, opacity: 0.6 };
   return (
     <FlexRow accessible wrap align="flex-start" justify="space-between" gap="tiny">
-      <FlexRow gap="small">
+      <FlexRow gap="small" style={{ paddingRight: SPACING.small }}>
         <View style={[{ width: 12, height: 12, borderRadius: 4 }, swatchStyle]} />
         <AppText variant="caption" color="secondaryText">
           {label}

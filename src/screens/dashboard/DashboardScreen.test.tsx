@@ -33,7 +33,7 @@ describe('verdict', () => {
   test('counts 23:30 in Reykjavik in June as daylight, with sunset after midnight', async () => {
     await renderApp({ location: REYKJAVIK, now: '2027-06-21T23:30:00Z' });
 
-    expect(await screen.findByText('The sun is too weak to tan.')).toBeOnTheScreen();
+    expect(await screen.findByText('But the sun is too weak to tan.')).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Sunset: 00:0\d$/)).toBeOnTheScreen();
   });
 

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { HourAxis } from '../../components/charts/HourAxis';
@@ -24,6 +24,8 @@ import { ChartLegendRow } from './ChartLegendRow';
 import { useChartScrub } from './useChartScrub';
 
 const CHART_HEIGHT = 140;
+/** The longest readout beside the longest UV chip, at the default text size. */
+const MIN_SINGLE_LINE_WIDTH = 280;
 const GRID_UV_VALUES = [3, 6, 8, 11];
 const PEAK_SHADE = { color: UV_BAND_COLORS.veryHigh, opacity: 0.16 };
 const GOLDEN_SHADE = { color: UV_BAND_COLORS.moderate, opacity: 0.3 };
@@ -33,6 +35,7 @@ export function HourlyUvCard({ outlook, nowMs }: { outlook: DayOutlook; nowMs: n
   const { colors } = useThemeTokens();
   const { formatRangeAt, formatTemperature, formatTimeAt } = useFormatter();
   const { width, measureWidth } = useLayoutWidth();
+  const { fontScale } = useWindowDimensions();
   const scale = createUvChartScale(curve, width, CHART_HEIGHT);
   const { scrubTimeMs, scrubGesture, stepByHour } = useChartScrub(scale, nowMs);
 
@@ -44,11 +47,15 @@ export function HourlyUvCard({ outlook, nowMs }: { outlook: DayOutlook; nowMs: n
   const gridUvValues = GRID_UV_VALUES.filter((gridUv) => gridUv <= scale.maxUv);
   const formatRanges = (ranges: TimeRange[], emptyText: string) =>
     ranges.length > 0 ? ranges.map((range) => formatRangeAt(curve, range)) : [emptyText];
+  // Independent of the readout's length, so that the chart does not move during a scrub.
+  const isChipBelowReadout = width < MIN_SINGLE_LINE_WIDTH * fontScale;
 
   return (
     <SurfaceCard>
       <FlexRow wrap justify="space-between" gap="tiny">
-        <AppText variant="bodyStrong">{scrubTimeMs === null ? `Now, ${readout}` : readout}</AppText>
+        <AppText variant="bodyStrong" style={isChipBelowReadout && { width: '100%' }}>
+          {scrubTimeMs === null ? `Now, ${readout}` : readout}
+        </AppText>
         <UvBandChip uv={uv} />
       </FlexRow>
       <GestureDetector gesture={scrubGesture} touchAction="pan-y">

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { formatDate } from '../../components/format/dateFormat';
 import { useFormatter } from '../../components/format/useFormatter';
@@ -10,6 +10,9 @@ import { UvBandChip } from '../../components/UvBandChip';
 import { SPACING } from '../../constants/metrics';
 import type { DayOutlook } from '../../engine/outlook/dayOutlook';
 import { roundHalfUp } from '../../engine/rounding';
+
+/** At the default text size. With less room beside the UV chip, the chip moves below the text. */
+const MIN_TEXT_WIDTH = 80;
 
 function getSkyAppearance({ isEstimate, peakUv, clearSkyPeakUv, sunTimes }: DayOutlook) {
   if (sunTimes.polarState === 'night')
@@ -23,21 +26,19 @@ function getSkyAppearance({ isEstimate, peakUv, clearSkyPeakUv, sunTimes }: DayO
 
 export function NextDaysCard({ outlooks }: { outlooks: DayOutlook[] }) {
   const { formatTemperature } = useFormatter();
+  const { fontScale } = useWindowDimensions();
   return (
     <ListGroup>
       {outlooks.map((outlook) => {
         const { icon, note } = getSkyAppearance(outlook);
         return (
-          <FlexRow
-            key={outlook.sunTimes.date}
-            accessible
-            wrap
-            gap="small"
-            style={{ paddingVertical: SPACING.item }}
-          >
-            <FlexRow style={{ flexGrow: 1, maxWidth: '100%' }}>
-              <IconGlyph name={icon} size={22} color="action" />
-              <FlexColumn gap="none" style={{ flexShrink: 1 }}>
+          <FlexRow key={outlook.sunTimes.date} accessible style={{ paddingVertical: SPACING.item }}>
+            <IconGlyph name={icon} size={22} color="action" />
+            <FlexRow fill wrap gap="tiny">
+              <FlexColumn
+                gap="none"
+                style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH * fontScale }}
+              >
                 <AppText variant="bodyStrong">
                   {formatDate(outlook.sunTimes.date, 'weekday')} ·{' '}
                   {formatTemperature(outlook.maxTempC)}
@@ -46,10 +47,8 @@ export function NextDaysCard({ outlooks }: { outlooks: DayOutlook[] }) {
                   {note}
                 </AppText>
               </FlexColumn>
-            </FlexRow>
-            <View>
               <UvBandChip uv={outlook.peakUv} />
-            </View>
+            </FlexRow>
           </FlexRow>
         );
       })}

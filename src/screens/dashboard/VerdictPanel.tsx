@@ -36,9 +36,12 @@ export function VerdictPanel({
     return (
       <FlexRow style={panelStyle}>
         <IconTile name="time-outline" tone="neutral" size={44} />
-        <AppText>
-          This forecast is over 3 hours old. Go online and pull down for a current answer.
-        </AppText>
+        <FlexColumn fill gap="none">
+          <AppText variant="heading">Out of date</AppText>
+          <AppText variant="caption">
+            This forecast is over 3 hours old. Go online and pull down for a current answer.
+          </AppText>
+        </FlexColumn>
       </FlexRow>
     );
   }

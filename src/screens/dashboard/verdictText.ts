@@ -13,7 +13,7 @@ export const VERDICT_APPEARANCES: Record<
 
 export const VERDICT_REASONS: Record<VerdictReason, string> = {
   night: 'No sun right now.',
-  tooWeak: 'The sun is too weak to tan.',
+  tooWeak: 'But the sun is too weak to tan.',
   moderate: 'Moderate UV. Keep an eye on the time.',
   high: 'High UV. Keep it short.',
   veryHigh: 'Very high UV burns skin quickly.',

@@ -7,6 +7,7 @@ import { useFormatter } from '../../components/format/useFormatter';
 import { useToast } from '../../components/toast/useToast';
 import { ActionButton } from '../../components/ui/ActionButton';
 import { AppText } from '../../components/ui/AppText';
+import { FlexRow } from '../../components/ui/Flex';
 import { NoticeBanner } from '../../components/ui/NoticeBanner';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { SurfaceCard } from '../../components/ui/SurfaceCard';
@@ -75,9 +76,12 @@ export function ExposureForm(props: ExposureFormProps) {
       }
     >
       <SurfaceCard>
-        <AppText variant="caption" color="secondaryText">
-          Today in {getCityName(locationLabel)}, {formatRangeAt(dayCurve, spanRange)}
-        </AppText>
+        <FlexRow wrap justify="space-between" gap="tiny">
+          <AppText variant="caption" color="secondaryText">
+            Today in {getCityName(locationLabel)}
+          </AppText>
+          <AppText variant="captionStrong">{formatRangeAt(dayCurve, spanRange)}</AppText>
+        </FlexRow>
         <ExposureChart dayCurve={dayCurve} range={spanRange} />
         <StepSlider
           label="Time in the sun"

@@ -20,13 +20,13 @@ export const ONBOARDING_PAGES: readonly OnboardingPageContent[] = [
   {
     Artwork: UvGaugeArtwork,
     overline: 'Welcome to Sunpace',
-    headline: 'Know the sun before you step out.',
+    headline: 'Know the sun before you step\u00A0out.',
     body: 'Live UV, the day’s peak and a plain answer on whether to tan right now. Always free.',
   },
   {
     Artwork: PortraitArtwork,
     overline: 'Made for your skin',
-    headline: 'One selfie.\nA plan for your trip.',
+    headline: 'One selfie.\nA plan for your\u00A0trip.',
     body: 'Three, five or seven days that follow the forecast, with minutes and SPF for your skin type.',
   },
   {
