@@ -1,6 +1,7 @@
 import type { NotificationRequest } from '../../src/services/notifier/Notifier';
 import type { ApiFault, ApiRequest } from './apiMonitor';
 import type { DevMail, SyntheticRunOptions } from './devApi';
+import type { CameraFault } from './devSettings';
 import type { FakeBillingState } from './fakes/fakeBilling';
 import type { FakePosition } from './fakes/fakeLocation';
 import type { DeliveredNotification } from './fakes/fakeNotifier';
@@ -14,6 +15,8 @@ export interface DevControls {
   setOffline: (isOffline: boolean) => Promise<void>;
   /** Null restores the phone's camera. */
   setPhoto: (photo: PhotoSource | null) => Promise<void>;
+  /** "capture" applies to a photo file, not to the phone's camera. */
+  setCameraFault: (fault: CameraFault | null) => Promise<void>;
   setApiFault: (path: string, fault: ApiFault | null) => Promise<void>;
   setForecastRun: (isLoaded: boolean, sky?: SyntheticRunOptions) => Promise<void>;
 

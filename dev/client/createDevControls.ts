@@ -58,6 +58,7 @@ export function createDevControls(dev: DevServices, runWhileStopped: RunWhileSto
     },
     setOffline: (isOffline) => updateSettings({ isOffline }),
     setPhoto: (photo) => updateSettings({ photo }),
+    setCameraFault: (cameraFault) => updateSettings({ cameraFault }),
     setApiFault: async (path, fault) => apiMonitor.setFault(path, fault),
     setForecastRun: (isLoaded, sky) => devApi.setForecastRun(isLoaded, sky).then(resumeApp),
 

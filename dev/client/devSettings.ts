@@ -8,6 +8,9 @@ import { SYSTEM_CLOCK_ORIGIN, type ClockOrigin } from './scaledClock';
 
 export const DEV_SETTINGS_KEY = 'dev-settings';
 
+/** The camera operation that fails. */
+export type CameraFault = 'start' | 'capture';
+
 /** What the dev panel has set. A null `location` or `photo` leaves the host's own in place. */
 export interface DevSettings {
   clockOrigin: ClockOrigin;
@@ -15,6 +18,7 @@ export interface DevSettings {
   isLocked: boolean;
   location: FakePosition | null;
   photo: PhotoSource | null;
+  cameraFault: CameraFault | null;
   hasAppliedLaunchOptions: boolean;
 }
 
@@ -26,6 +30,7 @@ export const useDevSettings = create<DevSettings>()(
       isLocked: false,
       location: null,
       photo: null,
+      cameraFault: null,
       hasAppliedLaunchOptions: false,
     }),
     { name: DEV_SETTINGS_KEY, storage: createJSONStorage(() => AsyncStorage), skipHydration: true },

@@ -1,4 +1,5 @@
 import { Asset } from 'expo-asset';
+import { useEffect } from 'react';
 
 import type { Camera, CameraPreviewProps } from '../../src/services/camera/Camera';
 import type { DevHost } from './DevHost';
@@ -20,18 +21,28 @@ export async function capturePhotoFile(host: DevHost, photo: PhotoSource): Promi
   return host.importPhoto(localUri ?? uri);
 }
 
+function FailingPreview({ onError }: CameraPreviewProps) {
+  useEffect(() => onError(), [onError]);
+  return null;
+}
+
 /** The host's camera, or the photo file that the dev settings name. */
 export function createPhotoFileCamera(host: DevHost): Camera {
   const { camera } = host.services;
 
   function Preview(props: CameraPreviewProps) {
     const photo = useDevSettings((settings) => settings.photo);
+    const fault = useDevSettings((settings) => settings.cameraFault);
+    if (fault === 'start') return <FailingPreview {...props} />;
     if (!photo) return <camera.Preview {...props} />;
     return (
       <PhotoFilePreview
         {...props}
         uri={getPhotoAsset(photo).uri}
-        capturePhoto={() => capturePhotoFile(host, photo)}
+        capturePhoto={async () => {
+          if (fault === 'capture') throw new Error('cameraFault is "capture"');
+          return capturePhotoFile(host, photo);
+        }}
       />
     );
   }

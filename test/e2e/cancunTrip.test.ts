@@ -90,6 +90,7 @@ test('type II finishes seven days in Cancún despite rain, a missed day and a bu
     await phone.tapButton('Done');
     await phone.expectLabel(/^Today, Rest\..*Burned skin/);
     await expectPlanDays(phone, { firstDay: 6, sideMinutes: [null, 10], spf: 50 });
+    await phone.expectLabel(/^Day 7 · .*Use the session timer\..*may be too long/);
   });
 
   // The limit is 80% of the dose of day 3, which leaves just under 8 + 8 minutes.

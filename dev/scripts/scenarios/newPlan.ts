@@ -33,6 +33,12 @@ export const scenarios: Scenario[] = [
     options: { ...SUBSCRIBER, apiFaults: { '/forecast': 'noResponse' } },
   },
   {
+    name: 'new-plan-forecast-error',
+    route: ROUTE,
+    options: { ...SUBSCRIBER, apiFaults: { '/forecast': { status: 500, code: 'internal_error' } } },
+    prepare: (page) => page.getByRole('button', { name: 'Try again' }).waitFor(),
+  },
+  {
     name: 'new-plan-offline',
     route: ROUTE,
     options: SUBSCRIBER,

@@ -31,6 +31,8 @@ const BURNED: LaunchOptions = {
   },
 };
 
+const FIRST_SESSION_AFTER_BURN = '2027-01-21T13:40:00Z';
+
 function pressButton(name: string): NonNullable<Scenario['prepare']> {
   return (page) => page.getByRole('button', { name, exact: true }).click();
 }
@@ -45,6 +47,12 @@ export const scenarios: Scenario[] = [
     options: { ...SUBSCRIBER, now: '2027-01-19T15:50:00Z', history: FULL_HISTORY },
   },
   { name: 'plan-burned', route: '/plan', options: BURNED },
+  {
+    name: 'plan-after-burn',
+    route: '/plan',
+    options: BURNED,
+    prepare: (_page, controls) => controls.setTime(FIRST_SESSION_AFTER_BURN),
+  },
   {
     name: 'plan-newer-forecast',
     route: '/plan',
@@ -93,6 +101,12 @@ export const scenarios: Scenario[] = [
   { name: 'plan-unknown', route: '/plans/unknown' },
   { name: 'plan-card-pending', route: '/', options: MID_PLAN },
   { name: 'plan-card-rest', route: '/', options: BURNED },
+  {
+    name: 'plan-card-after-burn',
+    route: '/',
+    options: BURNED,
+    prepare: (_page, controls) => controls.setTime(FIRST_SESSION_AFTER_BURN),
+  },
   {
     name: 'plan-card-done',
     route: '/',

@@ -35,10 +35,25 @@ export const scenarios: Scenario[] = [
   createScenario('tips', confirmAge),
   createScenario('camera', openCamera),
   createScenario('camera-denied', openCamera, { permissions: { camera: 'denied' } }),
+  createScenario('camera-failed', async (page, controls) => {
+    await controls.setCameraFault('start');
+    await openCamera(page);
+  }),
+  createScenario('capture-failed', async (page, controls) => {
+    await controls.setCameraFault('capture');
+    await takePhoto('couldn’t take the photo')(page);
+  }),
   createScenario('analysing', takePhoto('Reading your skin'), {
     apiFaults: { '/skin/analyze': 'noResponse' },
   }),
   createScenario('result', takePhoto('Undertone')),
+  createScenario('result-darker', async (page) => {
+    await takePhoto('Undertone')(page);
+    await page.getByRole('slider').dragTo(page.getByText('Darker (III)'));
+    // A mouse drag also selects the labels that it crosses.
+    await page.evaluate(() => getSelection()?.removeAllRanges());
+    await page.getByText('A darker type lengthens').waitFor();
+  }),
   createScenario('no-face', takePhoto('No face found'), { photo: 'no-face' }),
   createScenario('too-dark', takePhoto('The photo is too dark'), { photo: 'too-dark' }),
   createScenario('offline', takePhoto('The photo wasn’t kept'), { isOffline: true }),

@@ -1,4 +1,5 @@
 import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
 
 import { useServices } from '../../state/AppStateContext';
 import { useCameraPermission } from '../../state/photos/useCameraPermission';
@@ -7,8 +8,8 @@ import { StateMessage } from '../ui/StateMessage';
 import { PhotoFrame } from './PhotoFrame';
 import { Viewfinder, type ViewfinderProps } from './Viewfinder';
 
-interface PhotoCaptureProps extends ViewfinderProps {
-  /** A way on without a photo, offered while the camera is denied. */
+interface PhotoCaptureProps extends Omit<ViewfinderProps, 'onStartError'> {
+  /** A way on without a photo, offered while the camera is denied or cannot start. */
   fallbackAction?: ActionButtonProps;
 }
 
@@ -17,6 +18,7 @@ export function PhotoCapture({ fallbackAction, ...viewfinderProps }: PhotoCaptur
   const { system } = useServices();
   const permission = useCameraPermission();
   const isFocused = useIsFocused();
+  const [hasStartFailed, setHasStartFailed] = useState(false);
 
   if (permission === 'denied') {
     return (
@@ -29,9 +31,20 @@ export function PhotoCapture({ fallbackAction, ...viewfinderProps }: PhotoCaptur
       />
     );
   }
+  if (hasStartFailed) {
+    return (
+      <StateMessage
+        icon="camera-outline"
+        title="The camera didn’t start"
+        message="Close other apps that use it, then try again."
+        action={{ label: 'Try again', onPress: () => setHasStartFailed(false) }}
+        secondaryAction={fallbackAction}
+      />
+    );
+  }
   // The camera is released while another screen covers this one.
   return permission === 'granted' && isFocused ? (
-    <Viewfinder {...viewfinderProps} />
+    <Viewfinder {...viewfinderProps} onStartError={() => setHasStartFailed(true)} />
   ) : (
     <PhotoFrame />
   );

@@ -17,18 +17,20 @@ export interface ViewfinderProps {
   /** A stored photo that is drawn faintly over the live image, to line the face up with. */
   guidePhotoId?: string | null;
   hint?: string;
+  onStartError: () => void;
 }
 
 export function Viewfinder({
   onCapture,
   guidePhotoId = null,
   hint = 'Fill the oval and look straight at the camera.',
+  onStartError,
 }: ViewfinderProps) {
   const { camera, photoStore } = useServices();
   const guideUri = useStoredPhotoUri(guidePhotoId);
   const cameraRef = useRef<CameraHandle>(null);
   const isCapturingRef = useRef(false);
-  const [cameraStatus, setCameraStatus] = useState<'starting' | 'ready' | 'failed'>('starting');
+  const [isCameraReady, setIsCameraReady] = useState(false);
 
   const capture = useMutation({
     async mutationFn(cameraHandle: CameraHandle) {
@@ -48,20 +50,14 @@ export function Viewfinder({
 
   return (
     <>
-      {cameraStatus === 'failed' && (
-        <NoticeBanner
-          tone="danger"
-          message="The camera didn’t start. Close other apps that use it, then go back and try again."
-        />
-      )}
       {capture.isError && (
         <NoticeBanner tone="danger" message="The camera couldn’t take the photo. Try again." />
       )}
       <PhotoFrame accessible role="img" accessibilityLabel="Front camera, with an oval guide">
         <camera.Preview
           ref={cameraRef}
-          onReady={() => setCameraStatus('ready')}
-          onError={() => setCameraStatus('failed')}
+          onReady={() => setIsCameraReady(true)}
+          onError={onStartError}
         />
         {guideUri && <Image testID="guide-photo" source={{ uri: guideUri }} style={styles.guide} />}
         <FaceOvalOverlay />
@@ -69,11 +65,7 @@ export function Viewfinder({
       <AppText color="secondaryText" align="center">
         {hint}
       </AppText>
-      <ShutterButton
-        isBusy={capture.isPending}
-        disabled={cameraStatus !== 'ready'}
-        onPress={capturePhoto}
-      />
+      <ShutterButton isBusy={capture.isPending} disabled={!isCameraReady} onPress={capturePhoto} />
     </>
   );
 }

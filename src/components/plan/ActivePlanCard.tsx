@@ -22,6 +22,7 @@ import { DAY_STATUS_APPEARANCES } from './dayStatus';
 import { formatPlanWindow } from './planDayText';
 import { describePlanStage, formatPlanPeriod, getWindowTiming } from './planText';
 import { SessionFigures } from './SessionFigures';
+import { SessionTimerNote } from './SessionTimerNote';
 import { useDestinationTimeNote } from './useDestinationTimeNote';
 
 function getHeadline({ plan, today }: PlanSnapshot, formatter: Formatter): string {
@@ -74,6 +75,7 @@ export function ActivePlanCard({ snapshot }: { snapshot: PlanSnapshot }) {
         )}
       </FlexColumn>
       {isPending && <SessionFigures day={today} />}
+      {today && <SessionTimerNote day={today} />}
       {today && today.status !== 'done' && <DayReasons day={today} />}
       <FlexRow wrap gap="small">
         {isCheckInDue && (

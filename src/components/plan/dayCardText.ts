@@ -1,7 +1,12 @@
 import { roundHalfUp } from '../../engine/rounding';
 import type { DayForecast, PlanDay } from '../../schemas/plan';
 import type { Formatter } from '../format/createFormatter';
-import { explainPlanDay, formatPlanWindow } from './planDayText';
+import {
+  DOSE_LIMIT_WARNING,
+  explainPlanDay,
+  formatPlanWindow,
+  needsDoseLimitWarning,
+} from './planDayText';
 import { listSessionFigures } from './SessionFigures';
 
 /** The window, or what the day has instead of one. */
@@ -26,5 +31,8 @@ export function describeDayCard(day: PlanDay, dayForecast: DayForecast, formatte
     ...figures.map(({ label, value }) => `${label} ${value}`),
     describeDaySky(day, dayForecast),
   ];
-  return [`${facts.join(', ')}.`, ...explainPlanDay(day, formatter)].join(' ');
+  const warnings = needsDoseLimitWarning(day)
+    ? [`${DOSE_LIMIT_WARNING.title}.`, DOSE_LIMIT_WARNING.message]
+    : [];
+  return [`${facts.join(', ')}.`, ...warnings, ...explainPlanDay(day, formatter)].join(' ');
 }

@@ -16,11 +16,25 @@ export const ADJUSTMENT_REASON_TEXTS: Record<AdjustmentReason, string> = {
   unevenTone: 'A little longer on your back, to even out your tone.',
   targetReached: 'Kept short, because you’ve reached your target shade.',
   shortenedToFit: 'Shortened to fit the window.',
-  missedDay: 'Shorter because you missed a day. Missed minutes are never made up.',
-  earlierRestDay: 'Shorter because you rested on an earlier day.',
-  doseLimited: 'Your daily limit is lower after redness, so the session may be cut short.',
+  missedDay: 'Building up later because you missed a day. Missed minutes are never made up.',
+  earlierRestDay: 'Building up later because you rested on an earlier day.',
+  doseLimited: 'Your daily limit was lower than usual after redness.',
   newerForecast: 'Adjusted because a newer forecast changed an earlier day.',
 };
+
+/** A session is also limited by clear-sky UV and by the day's dose, which a plan day does not show. */
+export const SESSION_TIMER_NOTE = 'Go by the session timer: it may stop sooner.';
+
+export const DOSE_LIMIT_WARNING = {
+  title: 'Use the session timer',
+  message:
+    'Your daily limit is lower after redness, so the planned minutes may be too long. Stop when the timer does.',
+};
+
+/** Whether the session that is still to come can be shorter than the planned minutes of `day`. */
+export function needsDoseLimitWarning(day: PlanDay): boolean {
+  return day.status === 'pending' && day.adjustmentReasons.includes('doseLimited');
+}
 
 export const INTENSITY_LABELS: Record<PlanDay['intensity'], string> = {
   low: 'Low',
@@ -56,12 +70,15 @@ function describeForecastChange(day: PlanDay, formatter: Formatter): string {
   return `${cause} It was ${earlierWindow}, ${formatSideMinutes(before)}, SPF\u00A0${before.spf}.`;
 }
 
+function isExplainedElsewhere(day: PlanDay, reason: AdjustmentReason): boolean {
+  if (reason === 'doseLimited') return needsDoseLimitWarning(day);
+  // Both reasons say that the ramp is behind, so one sentence is enough.
+  return reason === 'earlierRestDay' && day.adjustmentReasons.includes('missedDay');
+}
+
 /** One sentence for each reason why `day` is rest or differs from the plain ramp. */
 export function explainPlanDay(day: PlanDay, formatter: Formatter): string[] {
-  // Both reasons say that the ramp is behind, so one sentence is enough.
-  const reasons = day.adjustmentReasons.includes('missedDay')
-    ? day.adjustmentReasons.filter((reason) => reason !== 'earlierRestDay')
-    : day.adjustmentReasons;
+  const reasons = day.adjustmentReasons.filter((reason) => !isExplainedElsewhere(day, reason));
   const adjustmentTexts = reasons.map((reason) =>
     reason === 'newerForecast'
       ? describeForecastChange(day, formatter)

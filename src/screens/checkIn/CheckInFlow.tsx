@@ -59,7 +59,7 @@ export function CheckInFlow({ activePlan }: { activePlan: PlanSnapshot }) {
   if (step === 'resultWithoutPhoto') return <SkinReportResult {...result} />;
 
   const createWithoutPhotoAction = (onPress: () => void) =>
-    answer ? { label: 'Report it without a photo', onPress } : undefined;
+    answer ? { label: 'Continue without a photo', onPress } : undefined;
   if (step === 'question') {
     return (
       <SorenessStep

@@ -68,8 +68,9 @@ test('a burn reported for the back does not make the next photo read red', async
   expect(await screen.findByLabelText('Redness: 0 of 3, None')).toBeOnTheScreen();
 });
 
-test('a camera that cannot start says so', async () => {
+test('a camera that failed to start can be tried again', async () => {
   const app = await renderCheckIn();
+  const workingPreview = app.services.camera.Preview;
   app.services.camera.Preview = function FailingPreview({ onError }) {
     useEffect(onError, [onError]);
     return null;
@@ -79,8 +80,22 @@ test('a camera that cannot start says so', async () => {
   fireEvent.press(
     await screen.findByRole('button', { name: 'Take today’s photo', disabled: false }),
   );
+  await screen.findByText('The camera didn’t start');
+  app.services.camera.Preview = workingPreview;
 
-  expect(await screen.findByText(/The camera didn’t start/)).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(
+    await screen.findByRole('button', { name: 'Take photo', disabled: false }),
+  ).toBeOnTheScreen();
+});
+
+test('the changed days after a burn come with the dose limit warning', async () => {
+  await renderCheckIn();
+
+  await submitCheckInPhoto(/^Red or sore/);
+
+  expect(await screen.findByText('Use the timer for your next sessions')).toBeOnTheScreen();
 });
 
 test('redness 3 says when to see a doctor', async () => {
@@ -165,7 +180,7 @@ test('offline, redness can be reported without a photo', async () => {
   await screen.findByText(/needs connection/);
 
   fireEvent.press(screen.getByRole('radio', { name: /^Red or sore/ }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Report it without a photo' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Continue without a photo' }));
 
   expect(await screen.findByLabelText(/^Tomorrow: .* now Rest\./)).toBeOnTheScreen();
 });

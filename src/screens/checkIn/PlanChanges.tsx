@@ -1,13 +1,16 @@
 import { formatRelativeDate } from '../../components/format/dateFormat';
 import {
   ADJUSTMENT_REASON_TEXTS,
+  DOSE_LIMIT_WARNING,
   formatSideMinutes,
+  needsDoseLimitWarning,
   REST_REASON_TEXTS,
 } from '../../components/plan/planDayText';
 import { AppText } from '../../components/ui/AppText';
 import { FlexColumn, FlexRow } from '../../components/ui/Flex';
 import { IconGlyph } from '../../components/ui/IconGlyph';
 import { ListGroup } from '../../components/ui/ListGroup';
+import { NoticeBanner } from '../../components/ui/NoticeBanner';
 import { SectionBlock } from '../../components/ui/SectionBlock';
 import { SPACING } from '../../constants/metrics';
 import type { PlanDayChange } from '../../engine/plan/comparePlanDays';
@@ -74,6 +77,13 @@ export function PlanChanges({
           );
         })}
       </ListGroup>
+      {changes.some(({ after }) => needsDoseLimitWarning(after)) && (
+        <NoticeBanner
+          tone="warning"
+          title="Use the timer for your next sessions"
+          message={DOSE_LIMIT_WARNING.message}
+        />
+      )}
     </SectionBlock>
   );
 }

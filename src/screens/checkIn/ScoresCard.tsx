@@ -29,7 +29,7 @@ export function ScoresCard({ checkIn, targetShade }: { checkIn: CheckIn; targetS
       <ScoreMeter
         label="Tan level"
         score={tanLevel}
-        note={`Target ${targetShade}`}
+        note={tanLevel >= targetShade ? 'Target reached' : `${targetShade - tanLevel} below target`}
         stepColors={TAN_SHADE_COLORS.slice(1)}
       />
       <AppText variant="caption" color="secondaryText">

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { describeError } from '../../components/describeError';
 import { formatCount, getCityName } from '../../components/format/quantityFormat';
 import { PlanDayList } from '../../components/plan/PlanDayList';
+import { SESSION_TIMER_NOTE } from '../../components/plan/planDayText';
 import { formatPlanPeriod } from '../../components/plan/planText';
 import { useDestinationTimeNote } from '../../components/plan/useDestinationTimeNote';
 import { ActionButton } from '../../components/ui/ActionButton';
@@ -62,7 +63,8 @@ export function ReviewStep({ draft, onBack }: { draft: PlanSnapshot; onBack: () 
           {plan.days} days in {cityName}
         </AppText>
         <AppText color="secondaryText">
-          Each day follows the forecast and your check-ins. {timeNote}
+          Each day follows the forecast and your check-ins. {!isAllRest && SESSION_TIMER_NOTE}{' '}
+          {timeNote}
         </AppText>
       </FlexColumn>
       {isAllRest && (

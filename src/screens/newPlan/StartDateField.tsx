@@ -32,6 +32,9 @@ export function StartDateField({ form }: { form: PlanFormState }) {
         endDate={getPlanEndDate(choices)}
         onChange={(date) => setValue('startDate', date)}
       />
+      <AppText variant="caption" color="secondaryText">
+        Peak UV: the forecast, or else a clear-sky estimate.
+      </AppText>
       {startOption?.peakUv !== null && !startOption?.hasWindow && (
         <AppText variant="caption" color="secondaryText">
           {dateOptions.some(({ hasWindow }) => hasWindow)
@@ -53,6 +56,7 @@ function DatesPlaceholder({ form: { hasLocation, forecastState } }: { form: Plan
     <NoticeBanner
       tone="warning"
       icon="cloud-offline-outline"
+      title="No forecast yet"
       message={error ? describeError(error) : 'The forecast needs connection.'}
       action={{ label: 'Try again', onPress: () => void refresh() }}
     />

@@ -56,7 +56,7 @@ export function TargetShadeCard(props: TargetShadeCardProps) {
         </View>
       )}
       <AppText variant="caption" color="secondaryText">
-        A darker target never lengthens a session. Once you reach it, your days get shorter.
+        A darker target never lengthens a session. Once you reach it, your sessions get shorter.
       </AppText>
     </SurfaceCard>
   );

@@ -48,6 +48,6 @@ export function CheckInPhotoStrip({
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, marginHorizontal: -SPACING.card, marginTop: SPACING.tiny },
-  content: { gap: SPACING.small, paddingHorizontal: SPACING.card },
+  content: { gap: SPACING.medium, paddingHorizontal: SPACING.card },
   photo: { width: 80, height: 104, marginBottom: SPACING.tiny },
 });

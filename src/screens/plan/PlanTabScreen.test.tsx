@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '../../../test/helpers/accessActions';
 import { renderApp, type RenderAppOptions } from '../../../test/helpers/renderApp';
+import { buildSkinReport } from '../../../test/sync/buildRecords';
 
 /** 09:00 in London on day 2 of 5, whose sides are 12, 15, 18, 20 and 20 minutes. */
 const SECOND_DAY: RenderAppOptions = {
@@ -43,6 +44,26 @@ test('Rest today moves the ramp to tomorrow and can be undone', async () => {
   await pressButton('Undo rest');
 
   expect(await screen.findByLabelText(/^Day 3 .*Front 18 min/)).toBeOnTheScreen();
+});
+
+test('only the two session days after redness warn that the minutes may be too long', async () => {
+  const skinReport = buildSkinReport({
+    planId: 'sample-plan-1',
+    date: '2027-06-15',
+    redness: 1,
+    createdAt: '2027-06-15T07:00:00Z',
+  });
+  await renderApp({ ...SECOND_DAY, records: { skinReport: [skinReport] } });
+
+  expect(screen.getAllByText('Use the session timer')).toHaveLength(2);
+  expect(screen.getByLabelText(/^Today, .*minutes may be too long/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Day 3 .*minutes may be too long/)).toBeOnTheScreen();
+});
+
+test('today’s card says that the timer may stop before the planned minutes', async () => {
+  await renderApp(SECOND_DAY);
+
+  expect(screen.getByLabelText(/^Today, .*timer: it may stop sooner/)).toBeOnTheScreen();
 });
 
 test('a missed day is skipped, and the next day says why it is shorter', async () => {

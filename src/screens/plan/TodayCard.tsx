@@ -5,8 +5,10 @@ import { useFormatter } from '../../components/format/useFormatter';
 import { describeDayCard, describeDaySky, getDayHeadline } from '../../components/plan/dayCardText';
 import { DayReasons } from '../../components/plan/DayReasons';
 import { DAY_STATUS_APPEARANCES } from '../../components/plan/dayStatus';
+import { SESSION_TIMER_NOTE } from '../../components/plan/planDayText';
 import { getWindowTiming } from '../../components/plan/planText';
 import { SessionFigures } from '../../components/plan/SessionFigures';
+import { SessionTimerNote } from '../../components/plan/SessionTimerNote';
 import { WindowChart } from '../../components/plan/WindowChart';
 import { AppText } from '../../components/ui/AppText';
 import { FlexColumn, FlexRow } from '../../components/ui/Flex';
@@ -53,6 +55,8 @@ export function TodayCard({ day, dayForecast }: { day: PlanDay; dayForecast: Day
         <WindowChart {...{ day, dayForecast, width, nowMs }} height={CHART_HEIGHT} />
       </View>
       {day.frontMin > 0 && <SessionFigures day={day} />}
+      <SessionTimerNote day={day} />
+      {isPending && <CardAction label={actionLabel} />}
       <DayReasons day={day} />
     </>
   );
@@ -67,11 +71,10 @@ export function TodayCard({ day, dayForecast }: { day: PlanDay; dayForecast: Day
   return (
     <PressableCard
       isHighlighted
-      accessibilityLabel={`${description} ${actionLabel}`}
+      accessibilityLabel={`${description} ${SESSION_TIMER_NOTE} ${actionLabel}`}
       onPress={() => openPaidRoute('/session')}
     >
       {content}
-      <CardAction label={actionLabel} />
     </PressableCard>
   );
 }
