@@ -1,7 +1,11 @@
 import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { AppProviders } from './AppProviders';
 import type { Services } from './services/Services';
+
+// The first screen that has content hides the splash screen.
+void preventAutoHideAsync();
 
 const routeModules = require.context('../app', true, /\.tsx$/);
 

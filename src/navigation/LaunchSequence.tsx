@@ -1,3 +1,4 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 
 import { LaunchScreen } from '../screens/launch/LaunchScreen';
@@ -7,10 +8,13 @@ type LaunchPhase = 'firstFrame' | 'mountingNavigator' | 'finished';
 
 const SetLaunchPhaseContext = createContext<(phase: LaunchPhase) => void>(() => {});
 
-/** Removes the launch screen once the calling component is mounted above it. */
+/** Removes the splash screen and the launch screen once the calling component is mounted. */
 export function useFinishLaunch(): void {
   const setPhase = use(SetLaunchPhaseContext);
-  useEffect(() => setPhase('finished'), [setPhase]);
+  useEffect(() => {
+    hideSplashScreen();
+    setPhase('finished');
+  }, [setPhase]);
 }
 
 /** Draws the launch screen first, because loading the navigator in `children` takes much longer. */

@@ -1,11 +1,15 @@
 import { render, screen } from '@testing-library/react-native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Text } from 'react-native';
 
 import { renderApp, type RenderedApp } from '../../../test/helpers/renderApp';
 import { AppProviders } from '../../AppProviders';
 import { DAY_MS, HOUR_MS } from '../../engine/time';
+import { reportRedness } from '../../state/checkIn/reportRedness';
 import { updateSettings } from '../../state/settings/updateSettings';
 import * as verdictPanelModule from '../dashboard/VerdictPanel';
+
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 
 const HIDDEN = { includeHiddenElements: true };
 
@@ -15,6 +19,7 @@ afterEach(() => jest.restoreAllMocks());
 async function showLaunchScreen(app: RenderedApp, elapsedMs = 0) {
   await app.terminateApp();
   await app.setTime(app.services.clock.getTime() + elapsedMs);
+  jest.mocked(hideSplashScreen).mockClear();
   render(
     <AppProviders services={app.services}>
       <Text>Navigator</Text>
@@ -44,6 +49,21 @@ test('the launch screen shows the chosen city, not the position of the phone', a
   expect(screen.getByText('Extreme UV. Stay in the shade.', HIDDEN)).toBeOnTheScreen();
 });
 
+test('the launch screen warns after a burn', async () => {
+  const app = await renderApp({ now: '2027-06-15T08:00:00Z' });
+  reportRedness(app.getAppState(), '2027-06-15', 2);
+
+  await showLaunchScreen(app);
+
+  expect(screen.getByText('Your skin needs rest', HIDDEN)).toBeOnTheScreen();
+});
+
+test('the launch screen hides the splash screen', async () => {
+  await showLaunchScreen(await renderApp());
+
+  expect(hideSplashScreen).toHaveBeenCalled();
+});
+
 test('the launch screen has no verdict when the forecast is over 3 hours old', async () => {
   await showLaunchScreen(await renderApp(), 4 * HOUR_MS);
 
@@ -51,10 +71,19 @@ test('the launch screen has no verdict when the forecast is over 3 hours old', a
   expect(screen.queryByText('Tan now?', HIDDEN)).not.toBeOnTheScreen();
 });
 
-test('there is no launch screen when the cached forecast has ended', async () => {
+test('the splash screen stays when the cached forecast has ended', async () => {
   await showLaunchScreen(await renderApp(), 20 * DAY_MS);
 
   expect(screen.queryByTestId('launch-screen', HIDDEN)).not.toBeOnTheScreen();
+  expect(hideSplashScreen).not.toHaveBeenCalled();
+});
+
+test('the navigator hides the splash screen on the first launch', async () => {
+  jest.mocked(hideSplashScreen).mockClear();
+
+  await renderApp({ isOnboarded: false });
+
+  expect(hideSplashScreen).toHaveBeenCalled();
 });
 
 test('the Dashboard replaces the launch screen', async () => {

@@ -1,15 +1,19 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useThemeTokens } from '../../components/ui/useThemeTokens';
+import { SPACING } from '../../constants/metrics';
 import { getCurrentConditions } from '../../engine/outlook/currentConditions';
-import { useServices } from '../../state/AppStateContext';
+import { MINUTE_MS } from '../../engine/time';
 import { useCachedForecast } from '../../state/forecast/useCachedForecast';
 import { useLocalCoordinates } from '../../state/location/useLocalCoordinates';
+import { useCurrentTime } from '../../state/useCurrentTime';
 import { useIsOnline } from '../../state/useIsOnline';
 import { ConditionsHero } from '../dashboard/ConditionsHero';
 import { LocationChip } from '../dashboard/LocationChip';
+import { SkinWarnings } from '../dashboard/SkinWarnings';
 
 const ZERO_METRICS = {
   frame: { x: 0, y: 0, width: 0, height: 0 },
@@ -17,22 +21,25 @@ const ZERO_METRICS = {
 };
 
 /**
- * The Dashboard's hero from the cached forecast, in the position where the Dashboard then draws it.
- * Without a forecast for the current time it renders nothing, and the splash screen stays.
+ * The Dashboard's hero and skin warnings, in the positions where the Dashboard then draws them.
+ * Without a cached forecast for the current time it renders nothing, and the splash screen stays.
  */
 export function LaunchScreen() {
   const { colors } = useThemeTokens();
-  const { clock } = useServices();
+  const nowMs = useCurrentTime(MINUTE_MS);
   const isOnline = useIsOnline();
   const { forecast, curve } = useCachedForecast(useLocalCoordinates());
-  const conditions = forecast && curve && getCurrentConditions(forecast, curve, clock.getTime());
+  const conditions = forecast && curve && getCurrentConditions(forecast, curve, nowMs);
+  const hasContent = conditions !== null;
+  useEffect(() => {
+    if (hasContent) hideSplashScreen();
+  }, [hasContent]);
   if (!conditions) return null;
 
   return (
     <View
       testID="launch-screen"
       aria-hidden
-      onLayout={hideSplashScreen}
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.page }]}
     >
       <SafeAreaProvider initialMetrics={initialWindowMetrics ?? ZERO_METRICS}>
@@ -43,6 +50,9 @@ export function LaunchScreen() {
           conditions={conditions}
           isOffline={!isOnline}
         />
+        <View style={{ padding: SPACING.gutter }}>
+          <SkinWarnings conditions={conditions} />
+        </View>
       </SafeAreaProvider>
     </View>
   );
