@@ -1,8 +1,10 @@
 import { addDaysToDate, SECOND_MS } from '../../../src/engine/time';
 import { badgeCodeSchema } from '../../../src/schemas/badge';
+import type { ApiFault } from '../../client/apiMonitor';
 import type { LaunchOptions } from '../../client/launchOptions';
 import { FULL_HISTORY } from '../../client/sampleHistory';
 import type { Scenario } from '../screenshots/Scenario';
+import { signInWithSyncFault } from './tracker';
 
 const route = '/passport';
 const options: LaunchOptions = { entitlement: 'active', history: FULL_HISTORY };
@@ -18,6 +20,18 @@ const waitForDialog: Scenario['prepare'] = async (page, controls) => {
   await page.waitForTimeout(SECOND_MS);
 };
 
+function createSyncFaultScenario(name: string, fault: ApiFault): Scenario {
+  return {
+    name,
+    route: '/tracker',
+    async prepare(page, controls) {
+      await signInWithSyncFault(fault)(page, controls);
+      await page.getByText('You’re signed in').waitFor();
+      await controls.openRoute(route);
+    },
+  };
+}
+
 export const scenarios: Scenario[] = [
   {
     name: 'passport-complete',
@@ -26,6 +40,8 @@ export const scenarios: Scenario[] = [
   },
   { name: 'passport-progress', route, options },
   { name: 'passport-fresh', route },
+  createSyncFaultScenario('passport-loading', 'noResponse'),
+  createSyncFaultScenario('passport-offline', 'networkError'),
   {
     name: 'passport-badge',
     route,

@@ -17,7 +17,8 @@ const options: LaunchOptions = {
 const selectThursday: Scenario['prepare'] = (page) =>
   page.getByRole('button', { name: /^Thursday 17 June/ }).click();
 
-function signInWithSyncFault(fault: ApiFault): Scenario['prepare'] {
+/** Signs in from the empty Tracker, so that the account's first sync fails with `fault`. */
+export function signInWithSyncFault(fault: ApiFault): NonNullable<Scenario['prepare']> {
   return async (page, controls) => {
     await controls.setApiFault('/sync', fault);
     await page.getByRole('button', { name: 'Sign in to see my history' }).click();

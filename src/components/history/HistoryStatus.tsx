@@ -1,8 +1,7 @@
-import { useAppState } from '../../state/AppStateContext';
-import { useSyncStatus } from '../../state/sync/useSyncStatus';
 import { FlexColumn } from '../ui/Flex';
 import { NoticeBanner } from '../ui/NoticeBanner';
 import { SkeletonBlock } from '../ui/SkeletonBlock';
+import { useHistoryFailure } from './useHistoryFailure';
 
 export function HistorySkeleton() {
   return (
@@ -16,20 +15,6 @@ export function HistorySkeleton() {
 
 /** Says that the account's history has yet to reach this phone. */
 export function HistoryNotice() {
-  const { sync } = useAppState();
-  const { error, lastSyncedAt } = useSyncStatus();
-  if (error === null || lastSyncedAt !== null) return null;
-  return (
-    <NoticeBanner
-      tone="warning"
-      icon="cloud-offline-outline"
-      title="Your history hasn’t loaded yet"
-      message={
-        error === 'needsConnection'
-          ? 'This needs connection. Go online to see it.'
-          : 'Sunpace couldn’t fetch it just now. It’s still in your account.'
-      }
-      action={{ label: 'Try again', onPress: () => void sync.syncRecords() }}
-    />
-  );
+  const failure = useHistoryFailure();
+  return failure && <NoticeBanner tone="warning" {...failure} />;
 }

@@ -2,7 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '../../../test/helpers/accessActions';
 import { buildSessionLog } from '../../../test/helpers/buildHistoryRecords';
-import { buildDailySessions } from '../../../test/helpers/historySteps';
+import {
+  buildDailySessions,
+  signInDirectly,
+  switchToNewPhone,
+} from '../../../test/helpers/historySteps';
 import { renderApp } from '../../../test/helpers/renderApp';
 
 function renderSixDayStreak() {
@@ -27,6 +31,15 @@ test('shows the totals and the closest badge without a subscription', async () =
   expect(
     screen.getByRole('button', { name: 'Closest to unlock: 7-Day Streak, 6 of 7 days' }),
   ).toBeOnTheScreen();
+});
+
+test('shows a failed first sync instead of a fresh passport', async () => {
+  const app = await renderSixDayStreak();
+  await switchToNewPhone(app, '/passport');
+  app.setApiFault('/sync', 'networkError');
+  await signInDirectly(app);
+  expect(await screen.findByText('Your history hasn’t loaded yet')).toBeOnTheScreen();
+  expect(screen.queryByText('A fresh passport')).toBeNull();
 });
 
 test('a locked badge opens a sheet that says what it is for', async () => {

@@ -1,10 +1,12 @@
 import { useState } from 'react';
 
 import { HistoryNotice, HistorySkeleton } from '../../components/history/HistoryStatus';
+import { useHistoryFailure } from '../../components/history/useHistoryFailure';
 import { HeroHeader, HeroTitle } from '../../components/ui/HeroHeader';
 import { NoticeBanner } from '../../components/ui/NoticeBanner';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { SectionBlock } from '../../components/ui/SectionBlock';
+import { StateMessage } from '../../components/ui/StateMessage';
 import { StatusChip } from '../../components/ui/StatusChip';
 import type { BadgeCode } from '../../schemas/badge';
 import { usePassport } from '../../state/badges/usePassport';
@@ -17,12 +19,13 @@ import { StampGrid } from './StampGrid';
 export function PassportScreen() {
   const passport = usePassport();
   const isRestoring = useIsRestoringHistory();
+  const historyFailure = useHistoryFailure();
   const [selectedCode, setSelectedCode] = useState<BadgeCode | null>(null);
   const { badges, closestBadge } = passport;
   const selectedBadge = badges.find(({ code }) => code === selectedCode);
   const unlockedCount = badges.filter(({ unlockDate }) => unlockDate).length;
 
-  if (isRestoring && unlockedCount === 0) {
+  if ((isRestoring || historyFailure) && unlockedCount === 0) {
     return (
       <ScreenFrame
         hero={
@@ -31,7 +34,11 @@ export function PassportScreen() {
           </HeroHeader>
         }
       >
-        <HistorySkeleton />
+        {historyFailure && !isRestoring ? (
+          <StateMessage {...historyFailure} />
+        ) : (
+          <HistorySkeleton />
+        )}
       </ScreenFrame>
     );
   }

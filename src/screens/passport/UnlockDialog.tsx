@@ -70,7 +70,8 @@ export function UnlockDialog({ unlocks, onOpenPassport, onDismiss }: UnlockDialo
                 {onlyText?.name ?? `${texts.length} new stamps`}
               </AppText>
               <AppText color="secondaryText" align="center">
-                {onlyText?.description ?? texts.map(({ name }) => name).join(', ')}
+                {onlyText?.description ??
+                  texts.map(({ name }) => name.replaceAll(' ', '\u00A0')).join(', ')}
               </AppText>
             </FlexColumn>
           </ScrollView>

@@ -26,6 +26,26 @@ test('asks for sunscreen after a swim', async () => {
   expect(screen.getByRole('button', { name: 'I’ve reapplied' })).toBeOnTheScreen();
 });
 
+test('goes to cool-down after a swim that reached the daily limit', async () => {
+  const app = await renderRunningSession();
+  await app.setTime(getSessionMinuteTime(5));
+  await pressButton(app, 'Swim');
+  await app.setTime(getSessionMinuteTime(55));
+  await pressButton(app, 'Back in the shade');
+  expect(screen.getByRole('heading', { name: 'Cool-down' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'I’ve reapplied' })).toBeOnTheScreen();
+});
+
+test('names the time in the water in the summary', async () => {
+  const app = await renderRunningSession();
+  await app.setTime(getSessionMinuteTime(5));
+  await pressButton(app, 'Swim');
+  await app.setTime(getSessionMinuteTime(17));
+  await pressButton(app, 'Stop');
+  await pressButton(app, 'Stop session');
+  expect(screen.getByText('It includes 12 min in the water.')).toBeOnTheScreen();
+});
+
 test('stops only after a confirmation, and logs the session as not completed', async () => {
   const app = await renderRunningSession();
   const { records } = app.getAppState();

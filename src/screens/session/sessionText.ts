@@ -51,7 +51,7 @@ export function describeActivity(view: SessionView): { title: string; instructio
     return { title: 'Limit reached', instruction: 'Leave the water and find shade.' };
   }
   if (view.mode === 'swimming') {
-    return { title: 'Swimming', instruction: 'Time in the water counts toward today’s limit.' };
+    return { title: 'Swimming', instruction: 'This counts toward today’s limit.' };
   }
   if (view.mode === 'paused') {
     return { title: 'Paused', instruction: 'Wait in the shade until you resume.' };
@@ -61,8 +61,8 @@ export function describeActivity(view: SessionView): { title: string; instructio
     : `Stay in the shade and put on SPF\u00A0${view.session.spf}.`;
   return {
     spf: { title: 'Sunscreen', instruction: sunscreenInstruction },
-    front: { title: 'Face up', instruction: 'Time for your front. Never look at the sun.' },
-    back: { title: 'Face down', instruction: 'Time for your back. Stop if your skin feels hot.' },
+    front: { title: 'Face up', instruction: 'Never look directly at the sun.' },
+    back: { title: 'Face down', instruction: 'Stop if your skin feels hot.' },
     coolDown: { title: 'Cool-down', instruction: 'Rest in the shade and drink some water.' },
   }[view.stage];
 }

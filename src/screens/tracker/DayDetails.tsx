@@ -9,22 +9,21 @@ import { EntryCard } from './EntryCard';
 import { ExposureEntry } from './ExposureEntry';
 import { SessionEntry } from './SessionEntry';
 
+const REST_DAY_TEXT = { title: 'Rest day', subtitle: 'Your skin recovers and your streak holds.' };
+/** A burn report makes its own date a rest day, also after that date's session. */
+const REST_AFTER_SESSION_TEXT = { title: 'Rest advised', subtitle: 'No more sun for the day.' };
+
 export function DayDetails({ day, today }: { day: DaySummary; today: string }) {
   const formatter = useFormatter();
   const { date, isRest, sessionLogs, exposureLogs, checkIns, pendingPlanDay } = day;
   const isEmpty = !pendingPlanDay && sessionLogs.length === 0 && listDayMarks(day).length === 0;
+  const restText = sessionLogs.length > 0 ? REST_AFTER_SESSION_TEXT : REST_DAY_TEXT;
   return (
     <SectionBlock title={formatRelativeDate(date, today, 'full')}>
-      {isRest && (
-        <EntryCard
-          icon="umbrella"
-          title="Rest day"
-          subtitle="Your skin recovers and your streak holds."
-        />
-      )}
       {sessionLogs.map((log) => (
         <SessionEntry key={log.id} log={log} isToday={date === today} />
       ))}
+      {isRest && <EntryCard icon="umbrella" {...restText} />}
       {pendingPlanDay && (
         <EntryCard
           icon="calendar"

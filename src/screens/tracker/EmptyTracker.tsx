@@ -1,11 +1,14 @@
 import { useRouter } from 'expo-router';
 
+import { useHistoryFailure } from '../../components/history/useHistoryFailure';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useAccount } from '../../state/account/useAccount';
 
 export function EmptyTracker() {
   const router = useRouter();
   const { user } = useAccount();
+  const historyFailure = useHistoryFailure();
+  if (historyFailure) return <StateMessage {...historyFailure} />;
   return (
     <StateMessage
       icon="stats-chart-outline"

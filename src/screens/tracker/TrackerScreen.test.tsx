@@ -62,6 +62,15 @@ test('describes a stopped session at its own local time', async () => {
   expect(screen.getByText('UV 6 · High')).toBeOnTheScreen();
 });
 
+test('does not call the date of a session and a burn a rest day', async () => {
+  await renderTracker({
+    sessionLog: [buildSessionLog(TODAY)],
+    skinReport: [buildRednessReport(TODAY, 2)],
+  });
+  expect(await screen.findByText('Rest advised')).toBeOnTheScreen();
+  expect(screen.queryByText('Rest day')).toBeNull();
+});
+
 test('the week buttons go back and return to this week', async () => {
   await renderTracker({ sessionLog: buildDailySessions(3) });
 
@@ -140,6 +149,7 @@ test('a first sync that fails says so and can be tried again', async () => {
   app.setApiFault('/sync', 'networkError');
   await signInDirectly(app);
   expect(await screen.findByText('Your history hasn’t loaded yet')).toBeOnTheScreen();
+  expect(screen.queryByText('Your week starts here')).toBeNull();
 
   app.setApiFault('/sync', null);
   await pressButton('Try again');

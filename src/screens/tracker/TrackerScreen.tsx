@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import { HistoryNotice, HistorySkeleton } from '../../components/history/HistoryStatus';
 import { AppText } from '../../components/ui/AppText';
 import { FlexRow } from '../../components/ui/Flex';
@@ -14,10 +16,15 @@ import { formatSpfRate } from './historyText';
 import { TrackerHero } from './TrackerHero';
 import { useTrackerCalendar } from './useTrackerCalendar';
 
+/** Below this window width at 100% text size, the four totals take two rows. */
+const MIN_SINGLE_ROW_WIDTH = 350;
+
 export function TrackerScreen() {
   const { sync } = useAppState();
   const isRestoring = useIsRestoringHistory();
   const calendar = useTrackerCalendar();
+  const { width, fontScale } = useWindowDimensions();
+  const totalStyle = width / fontScale < MIN_SINGLE_ROW_WIDTH && ({ flexBasis: '40%' } as const);
   const { week, today, selectedDate } = calendar;
   const selectedDay = week.days.find(({ date }) => date === selectedDate);
 
@@ -31,7 +38,6 @@ export function TrackerScreen() {
         }
         onRefresh={sync.syncRecords}
       >
-        <HistoryNotice />
         {isRestoring ? <HistorySkeleton /> : <EmptyTracker />}
       </ScreenFrame>
     );
@@ -44,10 +50,10 @@ export function TrackerScreen() {
           Week’s totals
         </AppText>
         <FlexRow wrap align="flex-start">
-          <StatFigure label="Minutes" value={String(week.totalMinutes)} />
-          <StatFigure label="Sessions" value={String(week.sessionCount)} />
-          <StatFigure label="SPF use" value={formatSpfRate(week.spfRate)} />
-          <StatFigure label="Check-ins" value={String(week.checkInCount)} />
+          <StatFigure label="Minutes" value={String(week.totalMinutes)} style={totalStyle} />
+          <StatFigure label="Sessions" value={String(week.sessionCount)} style={totalStyle} />
+          <StatFigure label="SPF use" value={formatSpfRate(week.spfRate)} style={totalStyle} />
+          <StatFigure label="Check-ins" value={String(week.checkInCount)} style={totalStyle} />
         </FlexRow>
       </SurfaceCard>
       {selectedDay && <DayDetails day={selectedDay} today={today} />}

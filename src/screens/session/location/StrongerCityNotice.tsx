@@ -12,7 +12,7 @@ export function StrongerCityNotice({ location }: { location: ResolvedLocation })
     <NoticeBanner
       icon="navigate-outline"
       title={`Using the UV of ${cityName}`}
-      message={`You chose ${cityName}, where the sun is stronger, so Sunpace allows for that.`}
+      message={`You seem to be in ${getCityName(location.label)}, but you chose ${cityName}. Sunpace goes by the stronger sun.`}
       action={{ label: 'Change place', onPress: () => router.push('/city-search') }}
     />
   );

@@ -28,6 +28,7 @@ const MIN_RING_SIZE = 192;
 /** The header, the instruction and the controls, which stay on screen with the ring. */
 const RESERVED_HEIGHT = 350;
 const PROMPT_HEIGHT = 108;
+const CUT_NOTICE_HEIGHT = 132;
 
 const NEXT_STAGE_TEXTS: Record<SessionStage, string> = {
   spf: 'Next: sunscreen',
@@ -49,13 +50,15 @@ export function RunningSession({ view }: { view: SessionView }) {
   const { width, height } = useWindowDimensions();
   const { title, instruction } = describeActivity(view);
   const prompt = getSunscreenPrompt(view);
+  // Until sunscreen is confirmed, the prompt already explains the shorter sides.
+  const cuts = view.stage === 'spf' && prompt?.message ? [] : view.cuts;
+  const reservedHeight =
+    RESERVED_HEIGHT + (prompt ? PROMPT_HEIGHT : 0) + (cuts.length > 0 ? CUT_NOTICE_HEIGHT : 0);
   const ringSize = Math.min(
     MAX_RING_SIZE,
     width - 2 * SPACING.section,
-    Math.max(MIN_RING_SIZE, height - RESERVED_HEIGHT - (prompt ? PROMPT_HEIGHT : 0)),
+    Math.max(MIN_RING_SIZE, height - reservedHeight),
   );
-  // Until sunscreen is confirmed, the prompt already explains the shorter sides.
-  const isCutPending = view.stage === 'spf' && prompt?.message;
 
   return (
     <ScreenFrame
@@ -107,7 +110,7 @@ export function RunningSession({ view }: { view: SessionView }) {
           message="This session isn’t saved on your phone yet. Free up some space and keep Sunpace open."
         />
       )}
-      {!isCutPending && <CutNotices cuts={view.cuts} />}
+      <CutNotices cuts={cuts} />
       <AlertAccessNotice problem={problem} />
     </ScreenFrame>
   );

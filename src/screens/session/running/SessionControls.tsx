@@ -63,10 +63,12 @@ export function SessionControls({
   }
 
   const pauseSession = () => recordAction('pause');
+  // Resuming applies the limit and skips to cool-down; a pause would still show sun time left.
+  const endSwim = view.swimLimit === 'reached' ? resumeSession : pauseSession;
   const mainControls: Record<SessionView['mode'], ControlButtonProps> = {
     running: { label: 'Pause', icon: 'pause', onPress: pauseSession },
     paused: { label: 'Resume', icon: 'play', onPress: resumeSession },
-    swimming: { label: 'Back in the shade', icon: 'umbrella', onPress: pauseSession },
+    swimming: { label: 'Back in the shade', icon: 'umbrella', onPress: endSwim },
   };
   return (
     <FlexRow gap="small" align="stretch">

@@ -33,11 +33,12 @@ export function getSunscreenPrompt(view: SessionView): SunscreenPrompt | null {
     const message = 'It’s been two hours. Reapply sunscreen.';
     return { action: 'reapply', label: 'I’ve reapplied', message };
   }
-  if (!view.needsSunscreen || view.stage === 'coolDown') return null;
+  if (!view.needsSunscreen) return null;
   if (view.spfApplied) {
     const message = 'Water washes sunscreen off. Dry yourself and reapply.';
     return { action: 'reapply', label: 'I’ve reapplied', message };
   }
+  if (view.stage === 'coolDown') return null;
   const message = describeSunscreenGain(view);
   return { action: 'confirmSunscreen', label: 'Sunscreen is on', message };
 }

@@ -43,7 +43,7 @@ export function SessionPreview({ check, overline, locationLabel }: SessionPrevie
         <PoseFigure pose="front" width={width / 2} />
         <FlexColumn gap="tiny" align="center">
           <AppText role="heading" variant="display" align="center">
-            {withSunscreen.frontMinutes + withSunscreen.backMinutes} min in the sun
+            {`${withSunscreen.frontMinutes + withSunscreen.backMinutes} min in\u00A0the\u00A0sun`}
           </AppText>
           <FlexRow gap="tiny">
             <IconGlyph name="location" size={16} />

@@ -15,6 +15,9 @@ import { SPACING } from '../../../constants/metrics';
 import { toWholeMinutes } from '../../../engine/history/dailyTotals';
 import type { SessionEndReason } from '../../../engine/session/progress';
 import { createSessionLog } from '../../../engine/session/sessionLog';
+import { getSessionTimeline } from '../../../engine/session/sessionState';
+import { SECOND_MS } from '../../../engine/time';
+import type { ActiveSession } from '../../../schemas/activeSession';
 import { useServices } from '../../../state/AppStateContext';
 import type { SessionView } from '../../../state/session/sessionSnapshot';
 import { useDailyDose } from '../../../state/session/useDailyDose';
@@ -35,6 +38,13 @@ const END_MESSAGES: Record<SessionEndReason, string> = {
   expired: 'It was still on hold at sunset. Your time is saved.',
 };
 
+function calculateSwimMinutes(session: ActiveSession): number {
+  const swimMs = getSessionTimeline(session)
+    .filter(({ mode }) => mode === 'swimming')
+    .reduce((total, { startMs, endMs }) => total + endMs - startMs, 0);
+  return toWholeMinutes(swimMs / SECOND_MS);
+}
+
 interface SessionSummaryProps {
   view: SessionView;
   endReason: SessionEndReason;
@@ -54,6 +64,7 @@ export function SessionSummary({ view, endReason, onStartAnother }: SessionSumma
   if (!log) return null;
   const formatInstant = (instant: string) => formatTime(Date.parse(instant), log.utcOffsetMinutes);
   const isAfterSunset = clock.getTime() > Date.parse(session.sunsetAt);
+  const swimMinutes = calculateSwimMinutes(session);
 
   return (
     <ScreenFrame
@@ -92,6 +103,11 @@ export function SessionSummary({ view, endReason, onStartAnother }: SessionSumma
           <StatFigure label="Sunscreen" value={log.spfApplied ? `SPF ${session.spf}` : 'None'} />
         </FlexRow>
         <DailyLimitMeter title="Day’s dose" dose={dose} />
+        {swimMinutes > 0 && (
+          <AppText variant="caption" color="secondaryText">
+            It includes {swimMinutes} min in the water.
+          </AppText>
+        )}
       </SurfaceCard>
       {endReason !== 'stopped' && <CutNotices cuts={view.cuts} />}
       <ReapplyCard view={view} />
