@@ -71,8 +71,9 @@ function getRestReason(marks: UvMark[]): DayForecast['restReason'] {
   return marks.some((mark) => mark.strength === 'tooStrong') ? 'tooStrong' : 'tooWeak';
 }
 
+/** Keeps the value's whole UV index: 6.46 becomes 6.4, because 6.5 would be shown as 7. */
 function roundToTenth(value: number): number {
-  return roundHalfUp(value * 10) / 10;
+  return Math.min(roundHalfUp(value * 10), roundHalfUp(value) * 10 + 4) / 10;
 }
 
 export function calculateDayForecast(dayCurve: DayCurve, criteria: WindowCriteria): DayForecast {
