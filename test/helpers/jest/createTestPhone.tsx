@@ -1,5 +1,10 @@
 import { readFileSync } from 'node:fs';
 
+import {
+  unstable_IdlePriority as IdlePriority,
+  unstable_scheduleCallback as scheduleCallback,
+} from 'scheduler';
+
 import { createApiMonitor } from '../../../dev/client/apiMonitor';
 import { createDevApi } from '../../../dev/client/devApi';
 import { FakeAppleButton } from '../../../dev/client/fakes/FakeAppleButton';
@@ -47,6 +52,8 @@ export async function createTestPhone(options: LaunchOptions) {
   async function waitForWork() {
     do {
       for (let turn = 0; turn < RENDER_TURN_COUNT; turn++) await waitForEventLoop();
+      // On a busy machine React spreads a render over more turns.
+      await new Promise<void>((resolve) => scheduleCallback(IdlePriority, () => resolve()));
     } while (await apiMonitor.waitForResponses());
   }
 
