@@ -18,6 +18,7 @@ export const FAKE_BILLING_STATES = [
   'pendingPurchase',
   'cancelledPurchase',
   'storeUnavailable',
+  'pricesNeverLoad',
 ] as const;
 
 export type FakeBillingState = (typeof FAKE_BILLING_STATES)[number];
@@ -84,6 +85,7 @@ export function createFakeBilling(
     setState,
     async getOfferings() {
       assertStoreAvailable();
+      if (state === 'pricesNeverLoad') await new Promise(() => {});
       return PRICES.map((price) => ({ ...price, trialDays: purchase ? null : FAKE_TRIAL_DAYS }));
     },
     async purchaseProduct(productId, userId) {

@@ -23,6 +23,7 @@ export const scenarios: Scenario[] = [
   { name: 'paywall-expired', route, options: { entitlement: 'expired', billingState: 'expired' } },
   { name: 'paywall-adult-confirmation', route, prepare: pressPurchase },
   { name: 'paywall-sign-in', route, prepare: purchaseAsAdult },
+  { name: 'paywall-loading', route, options: { billingState: 'pricesNeverLoad' } },
   { name: 'paywall-offline', route, options: { isOffline: true } },
   { name: 'paywall-store-unavailable', route, options: { billingState: 'storeUnavailable' } },
   {
