@@ -16,7 +16,7 @@ import { HourlyUvCard } from './HourlyUvCard';
 import { LocationButton } from './LocationButton';
 import { NextDaysCard } from './NextDaysCard';
 import { SkinSection } from './SkinSection';
-import { SkinWarnings } from './SkinWarnings';
+import { SkinWarningBanner } from './SkinWarningBanner';
 import { TodayPlanCard } from './TodayPlanCard';
 
 const NEXT_DAY_COUNT = 7;
@@ -53,7 +53,7 @@ export function DashboardScreen() {
       }
       onRefresh={refresh}
     >
-      <SkinWarnings conditions={conditions} />
+      <SkinWarningBanner conditions={conditions} />
       <AccountNotices />
       {hasSessionToday && <TodayPlanCard />}
       <HourlyUvCard outlook={today} nowMs={nowMs} />

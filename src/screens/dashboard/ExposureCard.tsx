@@ -11,6 +11,7 @@ import type { CurrentConditions } from '../../engine/outlook/currentConditions';
 import type { UvCurve } from '../../engine/uvCurve';
 import type { Fitzpatrick } from '../../schemas/skin';
 import { useDailyDose } from '../../state/session/useDailyDose';
+import { useSessionView } from '../../state/session/useSessionRunner';
 import { DailyLimitMeter } from '../session/DailyLimitMeter';
 
 interface ExposureCardProps {
@@ -28,6 +29,7 @@ export function ExposureCard({ fitzpatrick, curve, conditions, nowMs }: Exposure
   const router = useRouter();
   const { date, daylightEndMs, sunsetMs } = conditions;
   const dose = useDailyDose(date, fitzpatrick);
+  const isSessionRunning = useSessionView()?.endReason === null;
   const timeInput = { curve, fitzpatrick, nowMs, sunsetMs };
   const isBeforeSunrise = daylightEndMs === null && sunsetMs !== null;
   return (
@@ -49,7 +51,10 @@ export function ExposureCard({ fitzpatrick, curve, conditions, nowMs }: Exposure
           ' Both times count from now, before sunrise, and are far shorter later.'}
         {dose.countedDose > 0 && ' You’ve had sun today, so you can burn sooner.'}
       </AppText>
-      <DailyLimitMeter title="Today’s dose" dose={dose} />
+      <DailyLimitMeter
+        title={isSessionRunning ? 'Today’s dose, before this session' : 'Today’s dose'}
+        dose={dose}
+      />
       <FlexRow wrap gap="small">
         <ActionButton
           isCompact

@@ -8,6 +8,7 @@ import { RADII, SPACING } from '../../constants/metrics';
 import type { CurrentConditions } from '../../engine/outlook/currentConditions';
 import { countDaysBetween } from '../../engine/time';
 import { getLocalDateAt, type UvCurve } from '../../engine/uvCurve';
+import { useSkinWarning } from './useSkinWarning';
 import { VERDICT_APPEARANCES, VERDICT_REASONS } from './verdictText';
 
 function describeDay(date: string, today: string): string {
@@ -25,6 +26,7 @@ export function VerdictPanel({
 }) {
   const { colors } = useThemeTokens();
   const { formatTimeAt } = useFormatter();
+  const skinWarning = useSkinWarning(conditions);
   const { verdict, nextModerateTimeMs, date } = conditions;
   const panelStyle = {
     padding: SPACING.medium,
@@ -47,6 +49,20 @@ export function VerdictPanel({
   }
 
   const { title, icon, tone } = VERDICT_APPEARANCES[verdict.answer];
+  // At arm's length only the headline is read, so it must not contradict the warning below it.
+  if (skinWarning && verdict.answer !== 'no') {
+    return (
+      <FlexRow accessible style={panelStyle}>
+        <IconTile name="umbrella" tone="danger" size={44} />
+        <FlexColumn fill gap="none">
+          <AppText variant="overline">Tan now?</AppText>
+          <AppText variant="heading">Not for you</AppText>
+          <AppText variant="caption">By the UV alone: {title}.</AppText>
+        </FlexColumn>
+      </FlexRow>
+    );
+  }
+
   const isNight = verdict.reason === 'night';
   return (
     <FlexRow accessible style={panelStyle}>

@@ -13,7 +13,7 @@ import { useCurrentTime } from '../../state/useCurrentTime';
 import { useIsOnline } from '../../state/useIsOnline';
 import { ConditionsHero } from '../dashboard/ConditionsHero';
 import { LocationChip } from '../dashboard/LocationChip';
-import { SkinWarnings } from '../dashboard/SkinWarnings';
+import { SkinWarningBanner } from '../dashboard/SkinWarningBanner';
 
 const ZERO_METRICS = {
   frame: { x: 0, y: 0, width: 0, height: 0 },
@@ -51,7 +51,7 @@ export function LaunchScreen() {
           isOffline={!isOnline}
         />
         <View style={{ padding: SPACING.gutter }}>
-          <SkinWarnings conditions={conditions} />
+          <SkinWarningBanner conditions={conditions} />
         </View>
       </SafeAreaProvider>
     </View>
