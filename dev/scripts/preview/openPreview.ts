@@ -61,8 +61,11 @@ export async function openPreview(
   );
   // A running Metro server must not hot-reload the page in the middle of a script.
   await context.routeWebSocket(/\/(hot|message)/, () => {});
-  const launch: PageLaunch = { apiUrl: server.url, options: { ...options, now } };
-  await context.addInitScript((value) => (globalThis.sunpaceLaunch = value), launch);
+  function addLaunchScript(launchOptions: LaunchOptions) {
+    const launch: PageLaunch = { apiUrl: server.url, options: { ...launchOptions, now } };
+    return context.addInitScript((value) => (globalThis.sunpaceLaunch = value), launch);
+  }
+  const firstLaunchScript = await addLaunchScript(options);
 
   const page = await context.newPage();
   page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
@@ -92,5 +95,8 @@ export async function openPreview(
     await close();
     throw new Error(`the app did not launch: ${error}\n${pageText.slice(0, 1000)}`);
   }
+  // The records are now stored. Every later page would spend time parsing megabytes of them again.
+  await firstLaunchScript.dispose();
+  await addLaunchScript({ ...options, records: undefined });
   return { page, controls, server, errors, reloadPage: () => loadPage(), close };
 }

@@ -1,6 +1,6 @@
 import type { Fitzpatrick } from '../../schemas/skin';
 import { requiresShade } from '../baseMinutes';
-import { addLocallyDatedReports, isBurnRestDate } from '../checkIn/skinReports';
+import { addLocallyDatedReports, BURN_REDNESS, isBurnRestDate } from '../checkIn/skinReports';
 import { calculateDailyDose, type DoseRecords } from '../dose/dailyDose';
 import type { CurrentConditions } from './currentConditions';
 
@@ -12,8 +12,9 @@ export function getSkinWarning(
   doseRecords: DoseRecords,
   fitzpatrick: Fitzpatrick | undefined,
 ): SkinWarning | null {
-  const skinReports = addLocallyDatedReports(doseRecords.skinReports, utcOffsetMinutes);
-  if (isBurnRestDate(skinReports, date)) return 'burnRest';
+  const burnReports = doseRecords.skinReports.filter(({ redness }) => redness >= BURN_REDNESS);
+  if (isBurnRestDate(addLocallyDatedReports(burnReports, utcOffsetMinutes), date))
+    return 'burnRest';
   if (fitzpatrick === undefined) return null;
   if (requiresShade(fitzpatrick, clearSkyUv)) return 'shade';
   if (daylightEndMs === null) return null;
